@@ -1,0 +1,11 @@
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+export function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}

@@ -1,0 +1,3 @@
+/** `denied` can be requested again; `blocked` changes only in the system settings. */
+export type PermissionStatus =
+  "undetermined" | "granted" | "denied" | "blocked";
