@@ -20,6 +20,15 @@ function selectRows<Row>(
   }
 }
 
+function isReadable(database: Database): boolean {
+  try {
+    database.run("SELECT count(*) FROM sqlite_schema");
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Real SQLite on an in-memory file, which outlives its connections. */
 export class SqlJsDriver implements SqlDriver {
   /** Runs before each statement. Throw to fail it, or return a promise to stall it. */
@@ -72,14 +81,14 @@ export class SqlJsDriver implements SqlDriver {
     if (!this.openDatabase) return;
     // SAVEPOINT opens a transaction if there is none, so ROLLBACK is always valid.
     this.openDatabase.run("SAVEPOINT closing; ROLLBACK");
-    this.fileBytes = this.openDatabase.export();
+    this.saveFileBytes();
     this.openDatabase.close();
     this.openDatabase = null;
   }
 
-  /** Returns a copy of the file. Closes the connection first. */
+  /** Returns a copy of the file. Throws during a write transaction. */
   exportBytes(): Uint8Array {
-    this.closeConnection();
+    this.saveFileBytes();
     return this.fileBytes.slice();
   }
 
@@ -87,6 +96,13 @@ export class SqlJsDriver implements SqlDriver {
   importBytes(bytes: Uint8Array): void {
     this.closeConnection();
     this.fileBytes = Uint8Array.from(bytes);
+  }
+
+  /** sql.js cannot export a corrupt file, whose bytes stay as they were imported. */
+  private saveFileBytes(): void {
+    if (this.openDatabase && isReadable(this.openDatabase)) {
+      this.fileBytes = this.openDatabase.export();
+    }
   }
 
   private assertOpen(database: Database): void {

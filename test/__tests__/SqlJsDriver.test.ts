@@ -36,9 +36,9 @@ describe("SqlJsDriver", () => {
   });
 
   it("restores exported bytes", async () => {
-    const { driver } = await openDatabaseWithOneRow();
+    const { driver, connection } = await openDatabaseWithOneRow();
     const backup = driver.exportBytes();
-    await driver.deleteDatabase();
+    await connection.execAsync("DELETE FROM cars");
 
     driver.importBytes(backup);
 
