@@ -41,6 +41,17 @@ export const Colors = {
 
 export type ColorName = keyof typeof Colors;
 
+/** What a control is drawn on. A sheet counts as a card. */
+export type Surface = "background" | "card";
+
+/** The fill of an input on each surface. */
+export const FieldColors: Record<Surface, string> = {
+  background: Colors.card,
+  card: Colors.background,
+};
+
+export const DISABLED_OPACITY = 0.4;
+
 export const PaintColors = {
   white: "#E9EBEF",
   silver: "#AAB1BA",
@@ -131,6 +142,7 @@ export const TextStyles = {
   tabBold: createTextStyle("bold", 11, 14),
   mono: createTextStyle("mono", 12, 16),
   monoBold: createTextStyle("monoBold", 12, 16),
+  tag: createTextStyle("monoBold", 11, 16),
   monoValue: createTextStyle("monoBold", 16, 22),
   code: createTextStyle("monoBold", 26, 34),
 } as const satisfies Record<string, TextStyle>;
@@ -146,6 +158,8 @@ export const Spacing = {
   /** Between neighbouring cards and controls. */
   gap: 10,
   m: 12,
+  /** Between the content and a header, the tab bar, or the top or bottom of a card. */
+  section: 14,
   l: 16,
   /** Between the edge of a screen or a card and its content. */
   gutter: 18,

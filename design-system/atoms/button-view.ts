@@ -1,0 +1,73 @@
+import { type ColorName, Colors, type IconName } from "@/design-system/tokens";
+
+export type ButtonVariant =
+  "primary" | "secondary" | "ghost" | "danger" | "dangerFilled";
+
+export type ButtonStatus = "idle" | "pending" | "success" | "error";
+
+export type ButtonState = {
+  variant?: ButtonVariant;
+  /** `pending` also blocks presses. */
+  status?: ButtonStatus;
+  icon?: IconName;
+  disabled?: boolean;
+};
+
+export type ButtonView = {
+  backgroundColor: string;
+  color: ColorName;
+  icon?: IconName;
+  isPending: boolean;
+};
+
+type VariantColors = Record<
+  "background" | "idle" | "success" | "error",
+  ColorName
+>;
+
+const RESULT_COLORS = { success: "success", error: "danger" } as const;
+
+const VARIANT_COLORS: Record<ButtonVariant, VariantColors> = {
+  primary: {
+    background: "inverse",
+    idle: "onInverse",
+    success: "onInverseSuccess",
+    error: "onInverseDanger",
+  },
+  secondary: { background: "raised", idle: "text", ...RESULT_COLORS },
+  ghost: { background: "transparent", idle: "textSecondary", ...RESULT_COLORS },
+  danger: { background: "card", idle: "danger", ...RESULT_COLORS },
+  dangerFilled: {
+    background: "danger",
+    idle: "onInverse",
+    success: "onInverse",
+    error: "onInverse",
+  },
+};
+
+const STATUS_ICONS: Partial<Record<ButtonStatus, IconName>> = {
+  success: "check-circle",
+  error: "alert-circle",
+};
+
+export function getButtonView({
+  variant = "primary",
+  status = "idle",
+  icon,
+  disabled,
+}: ButtonState): ButtonView {
+  const isPending = status === "pending";
+  if (disabled && status === "idle") {
+    const backgroundColor =
+      variant === "ghost" ? Colors.transparent : Colors.raised;
+    return { backgroundColor, color: "textMuted", icon, isPending };
+  }
+
+  const colors = VARIANT_COLORS[variant];
+  return {
+    backgroundColor: Colors[colors.background],
+    color: colors[isPending ? "idle" : status],
+    icon: STATUS_ICONS[status] ?? icon,
+    isPending,
+  };
+}

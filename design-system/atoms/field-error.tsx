@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/design-system/atoms/icon";
+import { Text } from "@/design-system/atoms/text";
+import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
+
+type FieldErrorProps = { message: string; detail?: string };
+
+export function FieldError({ message, detail }: FieldErrorProps) {
+  useAnnouncement(message, detail);
+
+  return (
+    <View accessible role="alert" style={styles.error}>
+      <Icon name="alert-circle" size={18} color="danger" />
+      <View style={styles.texts}>
+        <Text variant="captionBold" tone="danger">
+          {message}
+        </Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: "row", gap: 6 },
+  texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+});

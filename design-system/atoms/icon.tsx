@@ -1,0 +1,21 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import {
+  type ColorName,
+  Colors,
+  type IconName,
+  Sizes,
+} from "@/design-system/tokens";
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** Decorative: the enclosing control or the adjacent text carries the label. */
+export function Icon({ name, size = Sizes.icon, color = "text" }: IconProps) {
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={Colors[color]}
+    />
+  );
+}

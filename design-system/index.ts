@@ -1,0 +1,43 @@
+export { Button, HoldButton } from "./atoms/button";
+export type { ButtonStatus } from "./atoms/button-view";
+export { Card } from "./atoms/card";
+export { FieldError } from "./atoms/field-error";
+export { Glow } from "./atoms/glow";
+export { HoldPressable } from "./atoms/hold-pressable";
+export { Icon } from "./atoms/icon";
+export { IconButton } from "./atoms/icon-button";
+export { IconTile } from "./atoms/icon-tile";
+export { Logo } from "./atoms/logo";
+export { Metric } from "./atoms/metric";
+export { Rings } from "./atoms/rings";
+export { ScalePressable } from "./atoms/scale-pressable";
+export { FieldLabel, SectionLabel } from "./atoms/section-label";
+export { SignalBars } from "./atoms/signal-bars";
+export { Spinner } from "./atoms/spinner";
+export { StatusBadge, StatusDot } from "./atoms/status-badge";
+export { StepProgress } from "./atoms/step-progress";
+export { Switch } from "./atoms/switch";
+export { Tag } from "./atoms/tag";
+export { Text } from "./atoms/text";
+export { TextButton } from "./atoms/text-button";
+export { Fonts } from "./fonts";
+export { Banner } from "./molecules/banner";
+export { CodeField } from "./molecules/code-field";
+export { EmptyState } from "./molecules/empty-state";
+export { StackHeader, TabHeader } from "./molecules/header";
+export { Row, SwitchRow } from "./molecules/row";
+export { RowGroup, RowGroupItem } from "./molecules/row-group";
+export { Screen } from "./molecules/screen";
+export {
+  SegmentedControl,
+  type SegmentOption,
+} from "./molecules/segmented-control";
+export { Slider } from "./molecules/slider";
+export { Stepper } from "./molecules/stepper";
+export { TextField } from "./molecules/text-field";
+export { ConfirmSheet } from "./overlay/confirm-sheet";
+export { OverlayProvider } from "./overlay/overlay-provider";
+export { Sheet } from "./overlay/sheet";
+export type { ToastOptions } from "./overlay/toast";
+export { useToast } from "./overlay/toast-provider";
+export * from "./tokens";

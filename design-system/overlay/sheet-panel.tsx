@@ -1,0 +1,135 @@
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconTile } from "@/design-system/atoms/icon-tile";
+import { Text } from "@/design-system/atoms/text";
+import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
+import { useSheetMotion } from "@/design-system/overlay/useSheetMotion";
+import {
+  Colors,
+  type IconName,
+  Radius,
+  Spacing,
+  type Tone,
+} from "@/design-system/tokens";
+
+export type SheetProps = {
+  visible: boolean;
+  title: string;
+  body?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Called on a scrim tap, a drag, Android back and VoiceOver escape. Omit it for a blocking sheet. */
+  onClose?: () => void;
+  children?: ReactNode;
+};
+
+export function SheetPanel({
+  visible,
+  title,
+  body,
+  icon,
+  tone,
+  onClose,
+  children,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const motion = useSheetMotion(visible, onClose);
+  useAndroidBack(visible, onClose);
+  useAnnouncement(title);
+
+  // `height` is a translation: it is negative while the keyboard is open.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const bottomSpacerStyle = useAnimatedStyle(() => ({
+    height: Math.max(insets.bottom, Spacing.gutter - keyboardOffset.get()),
+  }));
+
+  return (
+    <View style={[styles.container, { paddingTop: insets.top + Spacing.gap }]}>
+      <Animated.View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, motion.scrimStyle]}
+      >
+        <Pressable
+          testID="sheet-scrim"
+          tabIndex={-1}
+          onPress={() => onClose?.()}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        onLayout={motion.measurePanel}
+        style={[styles.panel, motion.panelStyle]}
+      >
+        <GestureDetector gesture={motion.dragGesture}>
+          <View style={styles.header}>
+            {icon && <IconTile icon={icon} tone={tone} />}
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          indicatorStyle="white"
+          contentContainerStyle={styles.content}
+        >
+          {body ? <Text style={styles.body}>{body}</Text> : null}
+          {children}
+        </ScrollView>
+        <Animated.View style={bottomSpacerStyle} />
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Consumes the back button while `enabled`, so the screen below does not navigate. */
+function useAndroidBack(enabled: boolean, onBack?: () => void) {
+  // BackHandler calls the newest listener first, so a new `onBack` must not resubscribe.
+  const handleBack = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!enabled || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      handleBack,
+    );
+    return () => subscription.remove();
+  }, [enabled]);
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
+  scrim: { flex: 1, backgroundColor: Colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: Radius.sheet,
+    borderTopRightRadius: Radius.sheet,
+    backgroundColor: Colors.card,
+  },
+  header: {
+    gap: Spacing.l,
+    paddingTop: 26,
+    paddingBottom: Spacing.gap,
+    paddingHorizontal: Spacing.gutter,
+  },
+  content: { gap: Spacing.gap, paddingHorizontal: Spacing.gutter },
+  body: { marginBottom: Spacing.section },
+});
