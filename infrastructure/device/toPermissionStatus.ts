@@ -1,0 +1,9 @@
+import type { PermissionResponse } from "expo";
+import type { PermissionStatus } from "@/domain/ports/PermissionStatus";
+
+export function toPermissionStatus({
+  status,
+  canAskAgain,
+}: PermissionResponse): PermissionStatus {
+  return status === "denied" && !canAskAgain ? "blocked" : status;
+}
