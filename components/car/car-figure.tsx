@@ -10,7 +10,7 @@ import { EdgeFade } from "@/components/car/edge-fade";
 import { ModelLayer } from "@/components/car/model-layer";
 import { RoofOverlay } from "@/components/car/roof-overlay";
 import { StillLayer } from "@/components/car/still-layer";
-import { useCarCamera } from "@/components/car/use-car-camera";
+import { useCarCamera } from "@/components/car/useCarCamera";
 import { Durations } from "@/design-system/tokens";
 import type { Paint } from "@/domain/vehicles/Vehicle";
 
