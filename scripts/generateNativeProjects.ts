@@ -1,0 +1,107 @@
+import { existsSync } from "node:fs";
+import { cp, readFile, symlink } from "node:fs/promises";
+import path from "node:path";
+import {
+  compileModsAsync,
+  type InfoPlist,
+  withEntitlementsPlist,
+  withInfoPlist,
+} from "expo/config-plugins";
+import { PROJECT_DIRECTORY, runExpo } from "@/scripts/runExpo";
+import { withTemporaryDirectory } from "@/scripts/withTemporaryDirectory";
+
+const PREBUILD_INPUTS = [
+  "app.config.ts",
+  "app.json",
+  "assets",
+  "package.json",
+  "plugins",
+];
+
+export interface NativeProjects {
+  appManifestXml: string;
+  /** Gradle merges these into the app's manifest. Manifests of Maven artefacts are not included. */
+  libraryManifestXmls: string[];
+  infoPlist: InfoPlist;
+  entitlements: Record<string, unknown>;
+}
+
+interface ExpoModuleList {
+  modules: { projects?: { sourceDir: string }[] }[];
+}
+
+interface ReactNativeModuleList {
+  dependencies: Record<
+    string,
+    { platforms: { android: { sourceDir: string } } }
+  >;
+}
+
+function listLibraryManifestPaths(): string[] {
+  const runAutolinking = (command: string) =>
+    JSON.parse(
+      runExpo("autolinking", [command, "--platform", "android", "--json"]),
+    );
+  const { modules }: ExpoModuleList = runAutolinking("resolve");
+  const { dependencies }: ReactNativeModuleList = runAutolinking(
+    "react-native-config",
+  );
+  return [
+    ...modules.flatMap(({ projects }) => projects ?? []),
+    ...Object.values(dependencies).map(({ platforms }) => platforms.android),
+  ]
+    .map(({ sourceDir }) =>
+      path.join(sourceDir, "src/main/AndroidManifest.xml"),
+    )
+    .filter((manifestPath) => existsSync(manifestPath));
+}
+
+/** Uses Expo's own readers: with only these identity mods, introspection returns the files' contents. */
+async function readIosPlists(projectRoot: string) {
+  let config = { name: "Fobless", slug: "fobless" };
+  config = withInfoPlist(config, (plistConfig) => plistConfig);
+  config = withEntitlementsPlist(config, (plistConfig) => plistConfig);
+  const { ios } = await compileModsAsync(config, {
+    projectRoot,
+    platforms: ["ios"],
+    introspect: true,
+  });
+  return {
+    infoPlist: ios?.infoPlist ?? {},
+    entitlements: ios?.entitlements ?? {},
+  };
+}
+
+/** Runs `expo prebuild` on a temporary copy, with `settings` in the environment, and reads its output. */
+export function generateNativeProjects(
+  settings: Record<string, string>,
+): Promise<NativeProjects> {
+  return withTemporaryDirectory(async (directory) => {
+    for (const input of PREBUILD_INPUTS) {
+      await cp(
+        path.join(PROJECT_DIRECTORY, input),
+        path.join(directory, input),
+        { recursive: true },
+      );
+    }
+    await symlink(
+      path.join(PROJECT_DIRECTORY, "node_modules"),
+      path.join(directory, "node_modules"),
+      "junction",
+    );
+    runExpo("cli", ["prebuild", directory, "--no-install"], settings);
+
+    return {
+      appManifestXml: await readFile(
+        path.join(directory, "android/app/src/main/AndroidManifest.xml"),
+        "utf8",
+      ),
+      libraryManifestXmls: await Promise.all(
+        listLibraryManifestPaths().map((manifestPath) =>
+          readFile(manifestPath, "utf8"),
+        ),
+      ),
+      ...(await readIosPlists(directory)),
+    };
+  });
+}
