@@ -8,9 +8,9 @@ import {
   isFrame,
   parseChallenge,
 } from "@/domain/protocol/frames";
+import { EXCHANGE_MS } from "@/test/ble/createLinkDriver";
 import {
   createRadioFixture,
-  EXCHANGE_MS,
   type RadioFixture,
 } from "@/test/ble/createRadioFixture";
 
@@ -19,13 +19,13 @@ export const SYNC_ID = encodeBase64(new Uint8Array(12).fill(3));
 
 /** A phone with no rules of its own, so that a test can send the module any frame at any time. */
 export class ProtocolClient {
-  /** Every value notified on Status. */
-  readonly values: Uint8Array[] = [];
   private lastSeq = 0;
 
   private constructor(
     private readonly fixture: RadioFixture,
     readonly connection: ModuleConnection,
+    /** Every value notified on Status. */
+    readonly values: Uint8Array[],
     private readonly key: Uint8Array,
   ) {}
 
@@ -34,16 +34,9 @@ export class ProtocolClient {
     fixture: RadioFixture,
     key: Uint8Array = FRAME_KEY,
   ): Promise<ProtocolClient> {
-    const client = new ProtocolClient(
-      fixture,
-      await fixture.openConnection(),
-      key,
-    );
-    client.connection.monitorCharacteristic("status", (value) =>
-      client.values.push(value),
-    );
-    await fixture.clock.advanceTime(EXCHANGE_MS);
-    return client;
+    const connection = await fixture.openConnection();
+    const values = await fixture.recordValues(connection);
+    return new ProtocolClient(fixture, connection, values, key);
   }
 
   sendSync(args: JsonObject = {}, overrides: JsonObject = {}) {
@@ -98,8 +91,7 @@ export class ProtocolClient {
 }
 
 /** A module that holds `FRAME_KEY`, with a client that has received its challenge. */
-export async function createSubscribedFixture() {
-  const fixture = createRadioFixture();
+export async function createSubscribedFixture(fixture = createRadioFixture()) {
   fixture.simulatedModule.installKey(FRAME_KEY);
   return { ...fixture, client: await ProtocolClient.connectClient(fixture) };
 }

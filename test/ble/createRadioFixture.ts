@@ -3,12 +3,9 @@ import { SimulatedLink } from "@/dev/link/SimulatedLink";
 import type { ModuleState } from "@/dev/module/ModuleState";
 import { MODULE_PROFILES } from "@/dev/module/moduleProfiles";
 import { SimulatedModule } from "@/dev/module/SimulatedModule";
-import type { ConnectMode, ModuleLink } from "@/domain/ports/ModuleLink";
 import { createQuickCryptoProvider } from "@/infrastructure/crypto/createQuickCryptoProvider";
+import { createLinkDriver } from "@/test/ble/createLinkDriver";
 import { FakeClock } from "@/test/FakeClock";
-
-/** Longer than any single exchange on the simulated link, and shorter than its periodic traffic. */
-export const EXCHANGE_MS = 100;
 
 export type RadioFixture = ReturnType<typeof createRadioFixture>;
 
@@ -26,33 +23,19 @@ export function createRadioFixture(persistedState?: ModuleState) {
     clock,
     modules: [simulatedModule],
   });
-
-  /** Advances the clock by `EXCHANGE_MS`, then returns the outcome of `operation`. */
-  async function completeOperation<T>(operation: Promise<T>): Promise<T> {
-    await Promise.all([
-      Promise.allSettled([operation]),
-      clock.advanceTime(EXCHANGE_MS),
-    ]);
-    return operation;
-  }
-
-  function openConnection(
-    link: ModuleLink = simulatedLink,
-    mode: ConnectMode = "direct",
-  ) {
-    const { signal } = new AbortController();
-    return completeOperation(
-      link.connectModule(simulatedModule.id, mode, signal),
-    );
-  }
-
+  const moduleId = simulatedModule.id;
   return {
     clock,
     crypto,
     simulatedModule,
     simulatedLink,
-    moduleId: simulatedModule.id,
-    completeOperation,
-    openConnection,
+    moduleId,
+    ...createLinkDriver(simulatedLink, clock, moduleId),
   };
+}
+
+/** A new fixture whose module starts from the JSON of `simulatedModule`'s state. */
+export function reloadRadioFixture({ simulatedModule }: RadioFixture) {
+  const json = JSON.stringify(simulatedModule.store.getState());
+  return createRadioFixture(JSON.parse(json));
 }
