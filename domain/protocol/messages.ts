@@ -53,7 +53,7 @@ export function parseModuleMessage(
   if (json === null) return null;
   if (json.t === "state") return parseState(json);
   if (json.t === "event") return parseEvent(json);
-  return parseReply(json);
+  return json.t === undefined ? parseReply(json) : null;
 }
 
 function parseReply({

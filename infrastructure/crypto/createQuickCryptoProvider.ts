@@ -86,11 +86,9 @@ export function createQuickCryptoProvider<TBuffer>(
         CIPHER_OPTIONS,
       );
       decipher.setAuthTag(toBuffer(ciphertextWithTag.subarray(-TAG_BYTES)));
-      const unverifiedPlaintext = decipher.update(
-        toBuffer(ciphertextWithTag.subarray(0, -TAG_BYTES)),
-      );
+      const ciphertext = toBuffer(ciphertextWithTag.subarray(0, -TAG_BYTES));
       try {
-        return concatBytes(unverifiedPlaintext, decipher.final());
+        return concatBytes(decipher.update(ciphertext), decipher.final());
       } catch {
         return null;
       }
