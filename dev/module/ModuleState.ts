@@ -39,15 +39,19 @@ export interface ModuleState {
   car: CarState;
 }
 
-export const INITIAL_MODULE_STATE: ModuleState = {
-  key: null,
-  retiredKeys: [],
+const INITIAL_PAIRING_STATE = {
   rxCounter: 0,
   txCounter: 0,
   failedAttemptCount: 0,
   lockoutEndTimeMs: null,
   storedEvents: [],
   autoLock: false,
+} satisfies Partial<ModuleState>;
+
+export const INITIAL_MODULE_STATE: ModuleState = {
+  key: null,
+  retiredKeys: [],
+  ...INITIAL_PAIRING_STATE,
   car: {
     ignitionOn: true,
     engineOn: false,
@@ -72,11 +76,6 @@ export function replaceKey(
     retiredKeys: key
       ? [key, ...retiredKeys].slice(0, MAX_RETIRED_KEY_COUNT)
       : retiredKeys,
-    rxCounter: 0,
-    txCounter: 0,
-    failedAttemptCount: 0,
-    lockoutEndTimeMs: null,
-    storedEvents: [],
-    autoLock: false,
+    ...INITIAL_PAIRING_STATE,
   }));
 }
