@@ -121,10 +121,10 @@ function createTextStyle(
 }
 
 export const TextStyles = {
-  hero: createTextStyle("extraBold", 40, 42, -0.8),
-  display: createTextStyle("extraBold", 34, 38, -0.7),
-  title: createTextStyle("extraBold", 28, 32, -0.5),
-  heading: createTextStyle("extraBold", 20, 24, -0.2),
+  hero: createTextStyle("extraBold", 40, 42, -0.6),
+  display: createTextStyle("extraBold", 34, 38, -0.6),
+  title: createTextStyle("extraBold", 28, 32, -0.4),
+  heading: createTextStyle("extraBold", 20, 24),
   metric: createTextStyle("extraBold", 34, 38, -1),
   metricLarge: createTextStyle("extraBold", 60, 64, -2),
   button: createTextStyle("extraBold", 17, 22),
@@ -137,6 +137,7 @@ export const TextStyles = {
   body: createTextStyle("regular", 16, 23),
   value: createTextStyle("regular", 15, 20),
   caption: createTextStyle("regular", 13, 18),
+  error: createTextStyle("bold", 14, 18),
   captionBold: createTextStyle("bold", 13, 18),
   tab: createTextStyle("regular", 11, 14),
   tabBold: createTextStyle("bold", 11, 14),

@@ -1,4 +1,9 @@
-import { type ColorName, Colors, type IconName } from "@/design-system/tokens";
+import {
+  type ColorName,
+  Colors,
+  type IconName,
+  type TextVariant,
+} from "@/design-system/tokens";
 
 export type ButtonVariant =
   "primary" | "secondary" | "ghost" | "danger" | "dangerFilled";
@@ -17,6 +22,7 @@ export type ButtonView = {
   backgroundColor: string;
   color: ColorName;
   icon?: IconName;
+  textVariant: TextVariant;
   isPending: boolean;
 };
 
@@ -57,17 +63,21 @@ export function getButtonView({
   disabled,
 }: ButtonState): ButtonView {
   const isPending = status === "pending";
-  if (disabled && status === "idle") {
-    const backgroundColor =
-      variant === "ghost" ? Colors.transparent : Colors.raised;
-    return { backgroundColor, color: "textMuted", icon, isPending };
-  }
-
+  const isGhost = variant === "ghost";
   const colors = VARIANT_COLORS[variant];
-  return {
+  const view: ButtonView = {
     backgroundColor: Colors[colors.background],
     color: colors[isPending ? "idle" : status],
     icon: STATUS_ICONS[status] ?? icon,
+    textVariant: isGhost ? "rowTitle" : "button",
     isPending,
+  };
+
+  // A status stays visible on a disabled button: a lost link causes both at once.
+  if (!disabled || status !== "idle") return view;
+  return {
+    ...view,
+    backgroundColor: isGhost ? Colors.transparent : Colors.raised,
+    color: "textMuted",
   };
 }

@@ -67,14 +67,14 @@ export function HoldButton({
 }
 
 function ButtonContent({ label, view }: { label: string; view: ButtonView }) {
-  const { color, icon, isPending } = view;
+  const { color, icon, textVariant, isPending } = view;
 
   return (
     <>
       {isPending && <Spinner color={color} />}
       {!isPending && icon && <Icon name={icon} color={color} />}
       <Text
-        variant="button"
+        variant={textVariant}
         color={color}
         align="center"
         selectable={false}

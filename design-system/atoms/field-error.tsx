@@ -12,7 +12,7 @@ export function FieldError({ message, detail }: FieldErrorProps) {
     <View accessible role="alert" style={styles.error}>
       <Icon name="alert-circle" size={18} color="danger" />
       <View style={styles.texts}>
-        <Text variant="captionBold" tone="danger">
+        <Text variant="error" tone="danger">
           {message}
         </Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}

@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: Spacing.m,
     paddingHorizontal: Spacing.l,
-    paddingVertical: 9,
+    paddingVertical: Spacing.gap,
   },
   pressed: { backgroundColor: Colors.divider },
   texts: { flex: 1 },

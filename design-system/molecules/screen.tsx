@@ -4,7 +4,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaPadding } from "@/design-system/hooks/useSafeAreaPadding";
 import { Colors, Spacing } from "@/design-system/tokens";
 
 type ScreenProps = {
@@ -21,7 +21,6 @@ type ScreenProps = {
   children: ReactNode;
 };
 
-const SAFE_AREA_MARGIN = 6;
 /** Space below the cursor for the rest of the focused field and its error. */
 const FOCUSED_FIELD_MARGIN = 64;
 
@@ -33,13 +32,10 @@ export function Screen({
   contentStyle,
   children,
 }: ScreenProps) {
-  const insets = useSafeAreaInsets();
+  const padding = useSafeAreaPadding();
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const paddingTop = getEdgePadding(insets.top);
-  const paddingBottom = aboveTabBar
-    ? Spacing.section
-    : getEdgePadding(insets.bottom);
+  const paddingBottom = aboveTabBar ? Spacing.section : padding.bottom;
   // The keyboard covers the bottom inset, so that part of the footer stays behind it.
   const keyboardOverlap = paddingBottom - Spacing.gap;
   const visibleFooterHeight = footer ? footerHeight - keyboardOverlap : 0;
@@ -50,7 +46,7 @@ export function Screen({
   ];
 
   return (
-    <View style={[styles.screen, { paddingTop }]}>
+    <View style={[styles.screen, { paddingTop: padding.top }]}>
       {header && <View style={styles.header}>{header}</View>}
       {scroll ? (
         <KeyboardAwareScrollView
@@ -79,10 +75,6 @@ export function Screen({
       )}
     </View>
   );
-}
-
-function getEdgePadding(inset: number): number {
-  return Math.max(inset + SAFE_AREA_MARGIN, Spacing.gutter);
 }
 
 const styles = StyleSheet.create({

@@ -10,10 +10,10 @@ import {
 import { GestureDetector } from "react-native-gesture-handler";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconTile } from "@/design-system/atoms/icon-tile";
 import { Text } from "@/design-system/atoms/text";
 import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
+import { useSafeAreaPadding } from "@/design-system/hooks/useSafeAreaPadding";
 import { useSheetMotion } from "@/design-system/overlay/useSheetMotion";
 import {
   Colors,
@@ -43,7 +43,7 @@ export function SheetPanel({
   onClose,
   children,
 }: SheetProps) {
-  const insets = useSafeAreaInsets();
+  const padding = useSafeAreaPadding();
   const motion = useSheetMotion(visible, onClose);
   useAndroidBack(visible, onClose);
   useAnnouncement(title);
@@ -51,11 +51,11 @@ export function SheetPanel({
   // `height` is a translation: it is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const bottomSpacerStyle = useAnimatedStyle(() => ({
-    height: Math.max(insets.bottom, Spacing.gutter - keyboardOffset.get()),
+    height: Math.max(padding.bottom, Spacing.gutter - keyboardOffset.get()),
   }));
 
   return (
-    <View style={[styles.container, { paddingTop: insets.top + Spacing.gap }]}>
+    <View style={[styles.container, { paddingTop: padding.top }]}>
       <Animated.View
         aria-hidden
         style={[StyleSheet.absoluteFill, motion.scrimStyle]}
