@@ -29,11 +29,16 @@ export interface FrameCounters {
   rxCounter: number;
 }
 
+export interface LinkRecord extends FrameCounters {
+  /** When the link was lost. Null from the next `sync` on. */
+  linkLostAt: number | null;
+}
+
 /** Times are Unix ms. While connected, the session's counters are ahead of these. */
 export interface Vehicle
   extends VehicleDetails,
     ProximityThresholds,
-    FrameCounters {
+    LinkRecord {
   id: string;
   paint: Paint;
   moduleId: string;
@@ -41,8 +46,6 @@ export interface Vehicle
   proximityEnabled: boolean;
   /** The centre of the zone in which the car is never unlocked automatically. */
   exclusionZone: Coordinates | null;
-  /** Lets proximity mode resume after iOS has terminated and restored the app. */
-  autoUnlockArmed: boolean;
   createdAt: number;
   lastSeenAt: number | null;
   isActive: boolean;

@@ -1,0 +1,18 @@
+import { createContext, type PropsWithChildren, useContext } from "react";
+import type { Services } from "@/composition/createServices";
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (services === null)
+    throw new Error("useServices requires a ServicesProvider ancestor");
+  return services;
+}

@@ -1,0 +1,89 @@
+import { createNanoEvents } from "nanoevents";
+import { MINUTE_MS } from "@/core/durations";
+import type { Alert } from "@/domain/alerts/Alert";
+import type { AlertService } from "@/domain/alerts/AlertService";
+import type { AppLifecycle } from "@/domain/ports/AppLifecycle";
+import type { Clock } from "@/domain/ports/Clock";
+import type { CrashReporter } from "@/domain/ports/CrashReporter";
+import type { AlertNotification, Notifier } from "@/domain/ports/Notifier";
+import type { SettingsService } from "@/domain/settings/SettingsService";
+
+const UNAUTHORISED_NOTIFICATION_INTERVAL_MS = MINUTE_MS;
+
+interface Dependencies {
+  alerts: AlertService;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  lifecycle: AppLifecycle;
+  notifier: Notifier;
+  settings: SettingsService;
+  formatNotification(alert: Alert): AlertNotification;
+}
+
+/** Announces alerts: as a banner in the foreground, and as a system notification otherwise. */
+export class NotificationService {
+  readonly events = createNanoEvents<{
+    bannerRequested(alert: Alert, notification: AlertNotification): void;
+  }>();
+  private nextUnauthorisedNotificationMs = -Infinity;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { alerts, settings } = dependencies;
+    alerts.events.on("alertRaised", (alert, wasScheduled) =>
+      this.runWithSettings(() => this.announceAlert(alert, wasScheduled)),
+    );
+    alerts.events.on("alertScheduled", (alert) => this.updateSchedule(alert));
+    alerts.events.on("alertCancelled", (alert) => this.updateSchedule(alert));
+    settings.store.subscribe((current, previous) => {
+      if (current.notificationsEnabled === previous.notificationsEnabled)
+        return;
+      for (const alert of alerts.getScheduledAlerts())
+        this.updateSchedule(alert);
+    });
+  }
+
+  private async announceAlert(
+    alert: Alert,
+    wasScheduled: boolean,
+  ): Promise<void> {
+    const { clock, formatNotification, lifecycle, notifier } =
+      this.dependencies;
+    if (!this.isEnabled()) return;
+    if (alert.kind === "unauthorisedAttempt") {
+      const nowMs = clock.getMonotonicTimeMs();
+      if (nowMs < this.nextUnauthorisedNotificationMs) return;
+      this.nextUnauthorisedNotificationMs =
+        nowMs + UNAUTHORISED_NOTIFICATION_INTERVAL_MS;
+    }
+    const notification = formatNotification(alert);
+    if (lifecycle.isForeground())
+      this.events.emit("bannerRequested", alert, notification);
+    else if (!wasScheduled) await notifier.notify(notification);
+  }
+
+  /** The OS holds a notification for as long as `alert` is scheduled and notifications are on. */
+  private updateSchedule(alert: Alert): void {
+    const { alerts, clock, formatNotification, notifier } = this.dependencies;
+    this.runWithSettings(() =>
+      this.isEnabled() && alerts.getScheduledAlerts().includes(alert)
+        ? notifier.scheduleNotification(
+            formatNotification(alert),
+            alert.at - clock.getWallTimeMs(),
+          )
+        : notifier.cancelNotification(alert.id),
+    );
+  }
+
+  /** The connection does not wait for the settings, so an alert can precede them. */
+  private runWithSettings(task: () => Promise<void>): void {
+    const { crashReporter, settings } = this.dependencies;
+    settings
+      .loadSettings()
+      .then(task)
+      .catch((error) => crashReporter.reportError(error));
+  }
+
+  private isEnabled(): boolean {
+    return this.dependencies.settings.store.getState().notificationsEnabled;
+  }
+}

@@ -1,0 +1,71 @@
+import { MINUTE_MS } from "@/core/durations";
+import type { AlertRuleService } from "@/domain/alerts/AlertRuleService";
+import type { AlertService } from "@/domain/alerts/AlertService";
+import type { ConnectionService } from "@/domain/connection/ConnectionService";
+import type { Clock } from "@/domain/ports/Clock";
+import type { SignalMonitor } from "@/domain/proximity/SignalMonitor";
+import type { VehicleStateService } from "@/domain/vehicles/VehicleStateService";
+
+const KIND = "engineRunningUnattended";
+
+interface Dependencies {
+  alertRules: AlertRuleService;
+  alerts: AlertService;
+  clock: Clock;
+  connection: ConnectionService;
+  signal: SignalMonitor;
+  vehicleStates: VehicleStateService;
+}
+
+/** Counts from the engine's start or from when the phone was last near, whichever is later. */
+export function monitorUnattendedEngine({
+  alertRules,
+  alerts,
+  clock,
+  connection,
+  signal,
+  vehicleStates,
+}: Dependencies): void {
+  /** Has an entry for each vehicle whose engine was last seen running. */
+  const startTimesMs = new Map<string, number>();
+
+  function restartCount(vehicleId: string): void {
+    startTimesMs.set(vehicleId, clock.getMonotonicTimeMs());
+  }
+
+  function getUnattendedMinutes(vehicleId: string): number {
+    const nowMs = clock.getMonotonicTimeMs();
+    return (nowMs - (startTimesMs.get(vehicleId) ?? nowMs)) / MINUTE_MS;
+  }
+
+  vehicleStates.events.on("frameApplied", ({ vehicleId, engineOn }) => {
+    if (!engineOn) {
+      startTimesMs.delete(vehicleId);
+      alertRules.setFired(vehicleId, KIND, false);
+      return;
+    }
+    if (!startTimesMs.has(vehicleId)) restartCount(vehicleId);
+    const minutes = getUnattendedMinutes(vehicleId);
+    if (minutes >= alertRules.getThreshold(vehicleId, KIND)) {
+      alerts.raiseAlert({ vehicleId, kind: KIND, value: Math.floor(minutes) });
+    }
+  });
+
+  signal.events.on("phoneNear", (vehicleId) => {
+    if (startTimesMs.has(vehicleId)) restartCount(vehicleId);
+    alertRules.setFired(vehicleId, KIND, false);
+  });
+
+  connection.events.on("disconnected", (vehicleId, isReleased) => {
+    if (isReleased || !startTimesMs.has(vehicleId)) return;
+    const limitMinutes = alertRules.getThreshold(vehicleId, KIND);
+    const remainingMinutes = Math.max(
+      limitMinutes - getUnattendedMinutes(vehicleId),
+      0,
+    );
+    alerts.scheduleAlert(
+      { vehicleId, kind: KIND, value: limitMinutes },
+      remainingMinutes * MINUTE_MS,
+    );
+  });
+}

@@ -1,0 +1,93 @@
+import { createNanoEvents } from "nanoevents";
+import { createStore } from "zustand/vanilla";
+import type { CommandDispatcher } from "@/domain/commands/CommandDispatcher";
+import type { ConnectionService } from "@/domain/connection/ConnectionService";
+import type { VehicleStateRepository } from "@/domain/ports/Repositories";
+import {
+  applyStateReport,
+  type StateReport,
+  type VehicleState,
+} from "@/domain/vehicles/VehicleState";
+
+interface VehicleStateEvents {
+  /** `previous` is the preceding frame of the same connection, or null for its first. */
+  frameApplied(state: VehicleState, previous: VehicleState | null): void;
+  /** The module has acknowledged a setting that state frames do not carry. */
+  settingApplied(state: VehicleState): void;
+}
+
+interface Dependencies {
+  commands: CommandDispatcher;
+  connection: ConnectionService;
+  repository: VehicleStateRepository;
+}
+
+/** The last known state of each vehicle. */
+export class VehicleStateService {
+  readonly store = createStore<{ states: Record<string, VehicleState> }>(
+    () => ({ states: {} }),
+  );
+  readonly events = createNanoEvents<VehicleStateEvents>();
+  private liveVehicleId: string | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { commands, connection } = dependencies;
+    connection.events.on("stateReported", (report) => this.applyReport(report));
+    connection.events.on("disconnected", () => {
+      this.liveVehicleId = null;
+    });
+    commands.events.on("climateAcknowledged", (vehicleId, setting) => {
+      this.applySetting(vehicleId, {
+        ...setting,
+        climateOn: setting.fanLevel > 0,
+      });
+    });
+    connection.events.on("autoLockChanged", (vehicleId, autoLockEnabled) => {
+      this.applySetting(vehicleId, { autoLockEnabled });
+    });
+  }
+
+  async loadStates(): Promise<void> {
+    for (const state of await this.dependencies.repository.listStates())
+      this.setVehicleState(state);
+  }
+
+  getVehicleState(vehicleId: string): VehicleState | null {
+    return this.store.getState().states[vehicleId] ?? null;
+  }
+
+  /** The state reported on the open connection, or null. */
+  getLiveState(): VehicleState | null {
+    return this.liveVehicleId === null
+      ? null
+      : this.getVehicleState(this.liveVehicleId);
+  }
+
+  private applyReport(report: StateReport): void {
+    const previous = this.getLiveState();
+    const state = applyStateReport(
+      this.getVehicleState(report.vehicleId),
+      report,
+    );
+    this.liveVehicleId = report.vehicleId;
+    this.setVehicleState(state);
+    this.events.emit("frameApplied", state, previous);
+  }
+
+  private applySetting(
+    vehicleId: string,
+    changes: Partial<VehicleState>,
+  ): void {
+    const previous = this.getVehicleState(vehicleId);
+    if (previous === null) return;
+    const state = { ...previous, ...changes };
+    this.setVehicleState(state);
+    this.events.emit("settingApplied", state);
+  }
+
+  private setVehicleState(state: VehicleState): void {
+    this.store.setState(({ states }) => ({
+      states: { ...states, [state.vehicleId]: state },
+    }));
+  }
+}

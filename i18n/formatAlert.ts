@@ -1,0 +1,96 @@
+import type { TFunction } from "i18next";
+import type { Alert } from "@/domain/alerts/Alert";
+import type { AlertNotification } from "@/domain/ports/Notifier";
+import {
+  formatTemperature,
+  formatTemperatureLimit,
+  type TemperatureUnit,
+} from "@/domain/settings/temperature";
+import {
+  type FuelType,
+  hasReadyMode,
+  type VehicleDetails,
+} from "@/domain/vehicles/Vehicle";
+
+interface AlertText {
+  title: string;
+  detail: string;
+}
+
+export function formatAlert(
+  t: TFunction,
+  alert: Alert,
+  fuelType: FuelType,
+  unit: TemperatureUnit,
+): AlertText {
+  const value = alert.value ?? 0;
+  const threshold = alert.threshold ?? 0;
+  const engine = hasReadyMode(fuelType) ? "readyMode" : "engine";
+  switch (alert.kind) {
+    case "lowBattery":
+      return {
+        title: t("alertTexts.lowBattery.title"),
+        detail: t("alertTexts.lowBattery.detail", {
+          value: value.toFixed(1),
+          limit: threshold.toFixed(1),
+        }),
+      };
+    case "highCabinTemp":
+      return {
+        title: t("alertTexts.highCabinTemp.title"),
+        detail: t("alertTexts.highCabinTemp.detail", {
+          value: formatTemperature(value, unit),
+          limit: formatTemperatureLimit(threshold, unit),
+        }),
+      };
+    case "doorOpenWhileLocked":
+      return {
+        title: t("alertTexts.doorOpenWhileLocked.title"),
+        detail: t("alertTexts.doorOpenWhileLocked.detail"),
+      };
+    case "unauthorisedAttempt":
+      return {
+        title: t("alertTexts.unauthorisedAttempt.title"),
+        detail: t(
+          `alertTexts.unauthorisedAttempt.${alert.cause === "failedTag" ? "failedTag" : "badAuth"}`,
+        ),
+      };
+    case "engineRunningUnattended":
+      return {
+        title: t(`alertTexts.leftOn.${engine}`),
+        detail: t("alertTexts.unattendedFor", { minutes: value }),
+      };
+    case "autoLockBlocked":
+      return {
+        title:
+          alert.cause === "doorOpen"
+            ? t("alertTexts.doorLeftOpen")
+            : t(`alertTexts.leftOn.${engine}`),
+        detail: t("alertTexts.couldNotLock"),
+      };
+    case "unlockedUnattended":
+      return {
+        title: t("alertTexts.unlockedUnattended.title"),
+        detail: t(
+          alert.cause === "autoLockFailed"
+            ? "alertTexts.couldNotLock"
+            : "alertTexts.unlockedUnattended.linkLost",
+        ),
+      };
+  }
+}
+
+export function formatAlertNotification(
+  t: TFunction,
+  alert: Alert,
+  vehicle: VehicleDetails,
+  unit: TemperatureUnit,
+): AlertNotification {
+  const { title, detail } = formatAlert(t, alert, vehicle.fuelType, unit);
+  return {
+    alertId: alert.id,
+    vehicleId: alert.vehicleId,
+    title,
+    body: `${vehicle.name} · ${detail}`,
+  };
+}

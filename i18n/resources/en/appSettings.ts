@@ -1,0 +1,1 @@
+export const appSettings = { title: "App settings" } as const;

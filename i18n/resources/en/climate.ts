@@ -1,0 +1,1 @@
+export const climate = { title: "Climate" } as const;

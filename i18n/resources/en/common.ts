@@ -1,0 +1,36 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  continue: "Continue",
+  fix: "Fix",
+  notNow: "Not now",
+  off: "Off",
+  on: "On",
+  openSettings: "Open settings",
+  retry: "Retry",
+  save: "Save",
+  unknownValue: "–",
+  saveFailed: {
+    title: "Couldn’t save that",
+    body: "Check that your phone has free space, then try again.",
+  },
+  settingsFailed: {
+    title: "Couldn’t open Settings",
+    body: "Open your phone’s Settings app and choose Fobless.",
+  },
+  age: {
+    now: "just now",
+    minutes: "{{count}} min ago",
+    hours: "{{count}} h ago",
+    days_one: "{{count}} day ago",
+    days_other: "{{count}} days ago",
+  },
+  tabs: {
+    Home: "Home",
+    Status: "Status",
+    Locate: "Locate",
+    Alerts: "Alerts",
+    Garage: "Garage",
+    unread: "{{label}}, {{unreadCount}} unread",
+  },
+} as const;

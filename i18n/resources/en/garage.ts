@@ -1,0 +1,1 @@
+export const garage = { title: "Garage" } as const;

@@ -1,0 +1,1 @@
+export const onboarding = { title: "Fobless" } as const;

@@ -1,0 +1,1 @@
+export const pairing = { title: "Add car" } as const;

@@ -1,0 +1,1 @@
+export const proximity = { title: "Proximity" } as const;

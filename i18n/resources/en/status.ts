@@ -1,0 +1,1 @@
+export const status = { title: "Status" } as const;

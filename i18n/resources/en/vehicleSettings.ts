@@ -1,0 +1,1 @@
+export const vehicleSettings = { title: "Vehicle settings" } as const;
