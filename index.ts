@@ -1,0 +1,31 @@
+import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
+import { createElement } from "react";
+import { App } from "@/app/app";
+import { DeviceProviders } from "@/app/device-providers";
+import { createNativeAdapters } from "@/composition/createNativeAdapters";
+import { createServices } from "@/composition/createServices";
+import { createTranslator } from "@/i18n/createTranslator";
+
+// At module scope, because a background launch evaluates this file and renders nothing.
+const translator = createTranslator();
+const services = createServices(
+  createNativeAdapters(translator.t),
+  translator.t,
+);
+void services.startup.startApp();
+
+void SplashScreen.preventAutoHideAsync();
+
+registerRootComponent(() =>
+  createElement(
+    DeviceProviders,
+    null,
+    createElement(App, {
+      services,
+      translator,
+      carMap: null,
+      onReady: SplashScreen.hide,
+    }),
+  ),
+);

@@ -1,0 +1,16 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
+import { useServices } from "@/composition/ServicesProvider";
+
+/** True while the screen is focused and the app is in the foreground. */
+export function useIsScreenVisible(): boolean {
+  const { lifecycle } = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => lifecycle.onForegroundChange(listener),
+    [lifecycle],
+  );
+  const isForeground = useSyncExternalStore(subscribe, () =>
+    lifecycle.isForeground(),
+  );
+  return useIsFocused() && isForeground;
+}
