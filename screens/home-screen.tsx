@@ -1,11 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Screen, TabHeader } from "@/design-system";
+import { IconButton, Screen, TabHeader } from "@/design-system";
+import { ActiveCar } from "@/screens/home/active-car";
+import { CommandGrid } from "@/screens/home/command-grid";
+import { HomeBanner } from "@/screens/home/home-banner";
+import { useActiveVehicle } from "@/screens/hooks/useActiveVehicle";
+import { LinkBadge } from "@/screens/shared/link-badge";
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name } = useActiveVehicle();
+
+  const actions = (
+    <>
+      <IconButton
+        icon="history"
+        label={t("home.activity")}
+        onPress={() => navigation.navigate("Activity")}
+      />
+      <IconButton
+        icon="cog-outline"
+        label={t("home.vehicleSettings")}
+        onPress={() => navigation.navigate("VehicleSettings")}
+      />
+    </>
+  );
   return (
-    <Screen>
-      <TabHeader title={t("home.title")} />
+    <Screen
+      aboveTabBar
+      header={
+        <TabHeader
+          title={name}
+          subtitle={<LinkBadge showsLastSeen />}
+          actions={actions}
+        />
+      }
+    >
+      <HomeBanner />
+      <ActiveCar />
+      <CommandGrid />
     </Screen>
   );
 }

@@ -1,10 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ColorName } from "@/design-system/tokens";
 import { type FuelType, hasReadyMode } from "@/domain/vehicles/Vehicle";
-import {
-  isSetToLockItself,
-  type VehicleState,
-} from "@/domain/vehicles/VehicleState";
+import { getLockState, type LockFields } from "@/domain/vehicles/VehicleState";
 
 export interface StateText {
   text: string;
@@ -27,18 +24,18 @@ export function getEngineText(
   };
 }
 
-/** Never says "Locked" of a lock that the module has not reported. */
 export function getDoorsText(
   t: TFunction,
-  state: Omit<VehicleState, "updatedAt">,
+  state: LockFields,
   isConnected: boolean,
 ): StateText {
   if (state.doorsOpen)
     return { text: t("vehicle.doors.open"), color: "danger" };
-  if (state.locked) return { text: t("vehicle.doors.locked"), color: "text" };
-  if (!isConnected && isSetToLockItself(state))
-    return { text: t("vehicle.doors.setToLock"), color: "text" };
-  return { text: t("vehicle.doors.unlocked"), color: "warning" };
+  const lockState = getLockState(state, isConnected);
+  return {
+    text: t(`vehicle.doors.${lockState}`),
+    color: lockState === "unlocked" ? "warning" : "text",
+  };
 }
 
 export function getFuelLabel(t: TFunction, fuelType: FuelType): string {

@@ -60,11 +60,18 @@ export function getAutoLockBlocker(
   return state.engineOn ? "engineOn" : null;
 }
 
-/** Whether a car that was last seen in `state` is expected to lock itself after link loss. */
-export function isSetToLockItself(
-  state: Omit<VehicleState, "updatedAt">,
-): boolean {
-  return (
-    state.autoLockEnabled && !state.locked && getAutoLockBlocker(state) === null
-  );
+export type LockFields = Pick<
+  VehicleState,
+  "locked" | "doorsOpen" | "engineOn" | "autoLockEnabled"
+>;
+
+/** `setToLock`: the module should have locked the car after link loss, but has not reported it. */
+export function getLockState(
+  state: LockFields,
+  isConnected: boolean,
+): "locked" | "unlocked" | "setToLock" {
+  if (state.locked) return "locked";
+  const isSetToLock =
+    !isConnected && state.autoLockEnabled && getAutoLockBlocker(state) === null;
+  return isSetToLock ? "setToLock" : "unlocked";
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
 import { getCommandError } from "@/components/commands/command-error-view";
 import { useServices } from "@/composition/ServicesProvider";
@@ -32,7 +33,11 @@ export function useCommandFeedback(command: CommandName) {
       const status = error === null ? "success" : "error";
       setFeedback({ status });
       haptics.playHaptic(status);
-      if (error !== null) showToast(error);
+      if (error === null)
+        AccessibilityInfo.announceForAccessibility(
+          t(`commands.succeeded.${command}`),
+        );
+      else showToast(error);
     },
     [command, haptics, showToast, t],
   );

@@ -1,4 +1,12 @@
 export const commands = {
+  succeeded: {
+    lock: "Locked",
+    unlock: "Unlocked",
+    start: "Started",
+    stop: "Stopped",
+    climate: "Climate set",
+    lightsFlash: "Lights flashed",
+  },
   failed: {
     lock: "Couldn’t lock",
     unlock: "Couldn’t unlock",

@@ -1,0 +1,53 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { type DimensionValue, StyleSheet, View } from "react-native";
+import type { CalloutText } from "@/components/home/car-overview-view";
+import { Colors, MaxFontScales, Text } from "@/design-system";
+
+interface CalloutProps extends CalloutText {
+  side: "left" | "right";
+  /** The height of the leader line above the bottom of the parent. */
+  bottom: DimensionValue;
+}
+
+const LINE_COLORS = {
+  left: [Colors.divider, Colors.outlineStrong],
+  right: [Colors.outlineStrong, Colors.divider],
+} as const;
+
+/** A labelled value with a line that leads to the car. */
+export function Callout({ label, text, color, side, bottom }: CalloutProps) {
+  const align = side === "right" ? "right" : undefined;
+
+  return (
+    <View style={[styles.callout, { bottom }]}>
+      <Text
+        variant="label"
+        align={align}
+        maxFontSizeMultiplier={MaxFontScales.compact}
+      >
+        {label}
+      </Text>
+      <Text
+        variant="button"
+        color={color}
+        align={align}
+        numberOfLines={text.includes(" ") ? 2 : 1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MaxFontScales.compact}
+      >
+        {text}
+      </Text>
+      <LinearGradient
+        colors={LINE_COLORS[side]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={styles.line}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { position: "absolute", left: 0, right: 0 },
+  line: { height: 1, marginTop: 6 },
+});

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Durations } from "@/design-system";
+import {
+  type ConnectedApp,
+  createConnectedApp,
+} from "@/test/createConnectedApp";
+import type { TestApp } from "@/test/launchApp";
+import { advanceApp, renderApp } from "@/test/render-app";
+
+/** The whole app on Home, connected to "Blue hatch". */
+export async function renderConnectedApp(): Promise<ConnectedApp> {
+  const app = await createConnectedApp();
+  await renderApp(app);
+  return app;
+}
+
+export async function pressButton(
+  app: TestApp,
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceApp(app);
+}
+
+export async function holdButton(app: TestApp, name: string): Promise<void> {
+  fireEvent(screen.getByRole("button", { name }), "pressIn");
+  await advanceApp(app, Durations.holdMs);
+  await advanceApp(app);
+}
