@@ -8,7 +8,12 @@ export const climate = {
   warmer: "Warmer",
   fan: "Fan",
   ac: "A/C",
-  send: { idle: "Send", pending: "Sending", success: "Sent", error: "Not sent" },
+  send: {
+    idle: "Send",
+    pending: "Sending",
+    success: "Sent",
+    error: "Not sent",
+  },
   starting: "Starting",
   holdToStart: "Hold to start",
   start: "Start",
@@ -16,12 +21,16 @@ export const climate = {
   engine: {
     on: "Engine running",
     off: "Engine off",
-    
   },
   readyMode: {
     on: "Ready",
     off: "Not ready",
   },
-  startReasons: { petrol: "Climate needs the engine running. Never start it in a closed garage.", electric: "Climate needs your car in ready mode.",
-  hybrid: "Climate needs your car in ready mode. Its engine may run, so never start it in a closed garage.",
-, }, } as const;
+  startReasons: {
+    petrol:
+      "Climate needs the engine running. Never start it in a closed garage.",
+    electric: "Climate needs your car in ready mode.",
+    hybrid:
+      "Climate needs your car in ready mode. Its engine may run, so never start it in a closed garage.",
+  },
+} as const;
