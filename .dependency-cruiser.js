@@ -38,6 +38,9 @@ const PURE_LIBRARIES = [
   "zustand/(esm/)?vanilla",
 ];
 
+/** The one adapter that is a component. It shares its props, markers and colours with the UI. */
+const MAP_ADAPTER = "^infrastructure/maps/";
+
 const layerRules = Object.entries(LAYER_IMPORTS).map(([layer, allowed]) => {
   const forbidden = ALL_DIRECTORIES.filter(
     (directory) => directory !== layer && !allowed.includes(directory),
@@ -45,7 +48,7 @@ const layerRules = Object.entries(LAYER_IMPORTS).map(([layer, allowed]) => {
   return {
     name: `${layer}-imports`,
     severity: "error",
-    from: { path: `^${layer}/`, pathNot: "__tests__" },
+    from: { path: `^${layer}/`, pathNot: ["__tests__", MAP_ADAPTER] },
     to: { path: `^(${forbidden.join("|")})/` },
   };
 });
@@ -53,6 +56,20 @@ const layerRules = Object.entries(LAYER_IMPORTS).map(([layer, allowed]) => {
 module.exports = {
   forbidden: [
     ...layerRules,
+    {
+      name: "map-adapter-imports",
+      severity: "error",
+      from: { path: MAP_ADAPTER, pathNot: "__tests__" },
+      to: {
+        path: `^(${ALL_DIRECTORIES.join("|")})/`,
+        pathNot: [
+          MAP_ADAPTER,
+          "^(core|domain)/",
+          "^components/locate/(car-map|map-markers)\\.",
+          "^design-system/tokens\\.",
+        ],
+      },
+    },
     {
       name: "phone-entry-imports",
       severity: "error",

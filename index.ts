@@ -6,6 +6,8 @@ import { DeviceProviders } from "@/app/device-providers";
 import { createNativeAdapters } from "@/composition/createNativeAdapters";
 import { createServices } from "@/composition/createServices";
 import { createTranslator } from "@/i18n/createTranslator";
+import { readAppConfig } from "@/infrastructure/device/readAppConfig";
+import { GoogleMap } from "@/infrastructure/maps/google-map";
 
 // At module scope, because a background launch evaluates this file and renders nothing.
 const translator = createTranslator();
@@ -24,7 +26,7 @@ registerRootComponent(() =>
     createElement(App, {
       services,
       translator,
-      carMap: null,
+      carMap: readAppConfig().hasMapsKey ? GoogleMap : null,
       onReady: SplashScreen.hide,
     }),
   ),

@@ -5,6 +5,7 @@ import {
   type ParkedLocation,
   type ParkingTrigger,
 } from "@/domain/parking/ParkedLocation";
+import { isNoteTooLong, MAX_NOTE_LENGTH } from "@/domain/parking/parkingNote";
 import type { LocationFix } from "@/domain/ports/LocationProvider";
 import type { ParkedLocationRepository } from "@/domain/ports/Repositories";
 import type { StorageMonitor } from "@/domain/storage/StorageMonitor";
@@ -46,14 +47,16 @@ export class ParkedLocationService {
     this.recordLocation({ ...saved, mayHaveMoved: true, isNoteOutdated: true });
   }
 
-  /** Rejects, and changes nothing, if the note cannot be saved. */
-  saveNote(vehicleId: string, note: string): Promise<void> {
+  /** Trims `note`. Rejects, and changes nothing, if it is too long or cannot be saved. */
+  async saveNote(vehicleId: string, note: string): Promise<void> {
+    if (isNoteTooLong(note))
+      throw new RangeError(`note exceeds MAX_NOTE_LENGTH (${MAX_NOTE_LENGTH})`);
     const getLocationWithNote = () => ({
       ...this.requireLocation(vehicleId),
-      note,
+      note: note.trim(),
       isNoteOutdated: false,
     });
-    return this.mutex.runExclusive(async () => {
+    await this.mutex.runExclusive(async () => {
       await this.repository.saveLocation(getLocationWithNote());
       this.setLocation(getLocationWithNote());
     });

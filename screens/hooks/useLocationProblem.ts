@@ -1,0 +1,12 @@
+import { useStore } from "zustand";
+import { useServices } from "@/composition/ServicesProvider";
+import {
+  findLocationProblem,
+  type LocationProblem,
+} from "@/domain/parking/findLocationProblem";
+
+export function useLocationProblem(): LocationProblem | null {
+  return useStore(useServices().permissions.store, ({ location }) =>
+    findLocationProblem(location),
+  );
+}
