@@ -11,6 +11,7 @@ import { NotificationService } from "@/domain/alerts/NotificationService";
 import { ParkedLocationService } from "@/domain/parking/ParkedLocationService";
 import { ParkingTracker } from "@/domain/parking/ParkingTracker";
 import type { Repositories } from "@/domain/ports/Repositories";
+import { CalibrationSession } from "@/domain/proximity/CalibrationSession";
 import { ExclusionZoneMonitor } from "@/domain/proximity/ExclusionZoneMonitor";
 import { ProximityService } from "@/domain/proximity/ProximityService";
 import { SignalMonitor } from "@/domain/proximity/SignalMonitor";
@@ -61,6 +62,8 @@ export function createMonitoringServices(
     }),
     alertRules,
     alerts,
+    createCalibrationSession: () =>
+      new CalibrationSession({ ...base, proximity, signal }),
     notifications: new NotificationService({
       ...base,
       alerts,

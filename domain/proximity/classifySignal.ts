@@ -1,9 +1,13 @@
 import type { ProximityThresholds } from "@/domain/vehicles/Vehicle";
 
+/** `unknown` means that there is no smoothed value yet. */
+export type SignalStrength = "unknown" | "weak" | "medium" | "strong";
+
 export function classifySignal(
-  rssi: number,
+  rssi: number | null,
   { lockRssi, unlockRssi }: ProximityThresholds,
-): "weak" | "medium" | "strong" {
+): SignalStrength {
+  if (rssi === null) return "unknown";
   if (rssi < lockRssi) return "weak";
   return rssi > unlockRssi ? "strong" : "medium";
 }
