@@ -1,18 +1,24 @@
+import { Mutex } from "async-mutex";
 import type { ConnectionService } from "@/domain/connection/ConnectionService";
 import type { VehicleService } from "@/domain/vehicles/VehicleService";
 
 /** The owner's actions that end a connection. Each rejects if its change cannot be saved. */
 export class GarageService {
+  /** An action checks which car is active only after the previous action has finished. */
+  private readonly mutex = new Mutex();
+
   constructor(
     private readonly vehicles: VehicleService,
     private readonly connection: ConnectionService,
   ) {}
 
-  async switchVehicle(vehicleId: string): Promise<void> {
-    if (this.isActive(vehicleId)) return;
-    await this.connection.runDisconnected(() =>
-      this.vehicles.activateVehicle(vehicleId),
-    );
+  switchVehicle(vehicleId: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.isActive(vehicleId)) return;
+      await this.connection.runDisconnected(() =>
+        this.vehicles.activateVehicle(vehicleId),
+      );
+    });
   }
 
   /** Deletes the key and keeps the car with its history. */
@@ -32,9 +38,9 @@ export class GarageService {
     vehicleId: string,
     task: () => Promise<void>,
   ): Promise<void> {
-    return this.isActive(vehicleId)
-      ? this.connection.runDisconnected(task)
-      : task();
+    return this.mutex.runExclusive(() =>
+      this.isActive(vehicleId) ? this.connection.runDisconnected(task) : task(),
+    );
   }
 
   private isActive(vehicleId: string): boolean {
