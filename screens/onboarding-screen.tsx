@@ -1,11 +1,61 @@
 import { useTranslation } from "react-i18next";
-import { Screen, TabHeader } from "@/design-system";
+import { PermissionPage } from "@/components/onboarding/permission-page";
+import { UnsupportedPhonePage } from "@/components/onboarding/unsupported-phone-page";
+import { WelcomePage } from "@/components/onboarding/welcome-page";
+import { useServices } from "@/composition/ServicesProvider";
+import { Button, Sheet } from "@/design-system";
+import { useErrorToast } from "@/screens/hooks/useErrorToast";
+import { useHardwareBack } from "@/screens/hooks/useHardwareBack";
+import { useOnboarding } from "@/screens/hooks/useOnboarding";
+import type { StackScreenProps } from "@/screens/routes";
 
-export function OnboardingScreen() {
+export function OnboardingScreen({
+  navigation,
+}: StackScreenProps<"Onboarding">) {
   const { t } = useTranslation();
+  const { crashReporter, settings, systemSettings } = useServices();
+  const showSettingsError = useErrorToast("settingsFailed");
+  const {
+    step,
+    isPending,
+    bluetoothAnswer,
+    requestPermission,
+    showNextStep,
+    showPreviousStep,
+  } = useOnboarding(finishOnboarding);
+  useHardwareBack(showPreviousStep);
+
+  /** Does not wait for the write: if it fails, Onboarding only repeats until a car is paired. */
+  function finishOnboarding(): void {
+    navigation.replace("EmptyGarage");
+    settings
+      .updateSettings({ hasCompletedOnboarding: true })
+      .catch((error) => crashReporter.reportError(error));
+  }
+
+  if (step === "welcome") return <WelcomePage onStart={showNextStep} />;
+  if (bluetoothAnswer === "unsupported")
+    return <UnsupportedPhonePage onBack={showPreviousStep} />;
   return (
-    <Screen>
-      <TabHeader title={t("onboarding.title")} />
-    </Screen>
+    <>
+      <PermissionPage
+        step={step}
+        isPending={isPending}
+        onContinue={() => requestPermission(step)}
+        onSkip={showNextStep}
+      />
+      <Sheet
+        visible={bluetoothAnswer === "unauthorised"}
+        icon="bluetooth-off"
+        tone="danger"
+        title={t("onboarding.bluetoothRefused.title")}
+        body={t("onboarding.bluetoothRefused.body")}
+      >
+        <Button
+          label={t("common.openSettings")}
+          onPress={() => showSettingsError(systemSettings.openSettings("app"))}
+        />
+      </Sheet>
+    </>
   );
 }

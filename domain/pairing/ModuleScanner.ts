@@ -13,7 +13,7 @@ export const SCAN_DURATION_MS = 30 * SECOND_MS;
 /** The weight of a new advertisement. Smoothing keeps rows from swapping under the owner's thumb. */
 const RSSI_SMOOTHING_FACTOR = 0.2;
 
-interface ScanState {
+export interface ScanState {
   status: "idle" | "scanning" | "finished" | "failed";
   /** Strongest signal first. */
   modules: Advertisement[];
@@ -47,9 +47,10 @@ export class ModuleScanner {
     );
   }
 
-  /** Keeps the modules found so far. */
+  /** Keeps the modules found so far, and the outcome of a scan that has already ended. */
   stopScan(): void {
-    this.endScan({ status: "idle" });
+    if (this.store.getState().status === "scanning")
+      this.endScan({ status: "idle" });
   }
 
   getRemainingMs(): number {

@@ -39,6 +39,10 @@ export function selectPermissionStatus(
   );
 }
 
+export function isLocationAvailable({ location }: PermissionState): boolean {
+  return location?.foreground === "granted" && location.isServiceEnabled;
+}
+
 /** What the OS allows the app, re-read whenever the owner may have changed it. */
 export class PermissionService {
   readonly store = createStore<PermissionState>(() => ({
@@ -91,6 +95,16 @@ export class PermissionService {
     if (this.getStatus(kind) === "blocked")
       await this.dependencies.systemSettings.openSettings("app");
     else await this.requestPermission(kind);
+  }
+
+  /** For a "Fix" button shown while location is refused or switched off. */
+  async fixLocation(): Promise<void> {
+    // Android's quick settings change the location switch without a foreground event.
+    await this.refreshPermissions();
+    if (this.getStatus("location") !== "granted")
+      await this.fixPermission("location");
+    else if (!isLocationAvailable(this.store.getState()))
+      await this.dependencies.systemSettings.openSettings("location");
   }
 
   /** For a "Fix" button shown while Bluetooth is off or unauthorised. */

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  getScanProblemView,
+  type ScanFix,
+  type ScanProblem,
+} from "@/components/pairing/scan-problem-view";
+import { useServices } from "@/composition/ServicesProvider";
+import { Button, EmptyState, Screen } from "@/design-system";
+import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
+import { useErrorToast } from "@/screens/hooks/useErrorToast";
+
+interface ScanProblemPageProps {
+  problem: ScanProblem;
+  header: ReactNode;
+}
+
+export function ScanProblemPage({ problem, header }: ScanProblemPageProps) {
+  const { t } = useTranslation();
+  const { permissions, scanner } = useServices();
+  const showSettingsError = useErrorToast("settingsFailed");
+  const { message, action } = getScanProblemView(t, problem);
+  useAnnouncement(message.title, message.body);
+  const fixes: Record<ScanFix, () => void> = {
+    retry: () => scanner.startScan(),
+    bluetooth: () => showSettingsError(permissions.fixBluetooth()),
+    location: () => showSettingsError(permissions.fixLocation()),
+  };
+
+  return (
+    <Screen
+      scroll
+      header={header}
+      footer={
+        action && (
+          <Button
+            label={action.label}
+            icon={action.icon}
+            onPress={fixes[action.fix]}
+          />
+        )
+      }
+    >
+      <EmptyState {...message} />
+    </Screen>
+  );
+}
