@@ -1,0 +1,25 @@
+import { IconTile, Logo, Row } from "@/design-system";
+import { Section } from "@/dev/panel/controls/section";
+import { usePhoneField, useSimulator } from "@/dev/preview/simulator-context";
+
+export function NotificationSection() {
+  const { phone } = useSimulator();
+  const notifications = usePhoneField("deliveredNotifications");
+
+  return (
+    <Section
+      title="Notifications"
+      emptyText="Alerts raised while the app is in the background appear here."
+    >
+      {[...notifications].reverse().map(({ alertId, title, body }) => (
+        <Row
+          key={alertId}
+          leading={<IconTile icon={<Logo />} />}
+          title={title}
+          subtitle={body}
+          onPress={() => phone.tapNotification(alertId)}
+        />
+      ))}
+    </Section>
+  );
+}
