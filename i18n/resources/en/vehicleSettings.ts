@@ -1,1 +1,79 @@
-export const vehicleSettings = { title: "Vehicle settings" } as const;
+export const vehicleSettings = {
+  title: "Vehicle settings",
+  noPlate: "Not set",
+  detailTitles: {
+    name: "Rename car",
+    plate: "Number plate",
+    fuelType: "Fuel type",
+  },
+  platePlaceholder: "Optional",
+  fuelTypeHint:
+    "The default low battery limit follows the fuel type. A limit that you’ve edited stays.",
+  paint: "Paint",
+  paints: {
+    white: "White",
+    silver: "Silver",
+    graphite: "Graphite",
+    blue: "Blue",
+    red: "Red",
+    green: "Green",
+  },
+  key: {
+    title: "Key",
+    missing: "This phone has no key for this car",
+    proximity: "Proximity",
+    proximityNeedsLocation: "Needs location at all times",
+  },
+  alerts: {
+    title: "Alerts",
+    doorOpenWhileLocked: "Door open while locked",
+    unlockedUnattended: "Left unlocked",
+    unauthorisedAttempt: "Unauthorised attempt",
+    alwaysOn: "Always on",
+  },
+  limits: {
+    lowBattery: {
+      title: "Low battery",
+      summary: "Below {{limit}}",
+      condition: "When the 12 V battery runs low",
+      field: "Alert below ({{unit}})",
+    },
+    highCabinTemp: {
+      title: "Hot interior",
+      summary: "Above {{limit}}",
+      condition: "When it gets too hot inside",
+      field: "Alert above ({{unit}})",
+    },
+    engineRunningUnattended: {
+      title: "Engine left running",
+      readyModeTitle: "Left in ready mode",
+      summary: "After {{limit}}",
+      condition: "When your car stays on without you",
+      field: "Alert after ({{unit}})",
+    },
+    volts: "V",
+    minutes: "min",
+    enabled: "Alert me",
+    range: "From {{min}} to {{max}}",
+    default: "Default {{limit}}",
+    useDefault: "Use default",
+    errors: {
+      notNumber: "Enter a number, such as {{example}}.",
+      notInteger: "Enter a whole number.",
+      tooManyDecimals: "Use one decimal place at most.",
+      outOfRange: "Enter a limit from {{min}} to {{max}}.",
+    },
+  },
+  discard: {
+    title: "Discard your changes?",
+    body: "They haven’t been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
+  unpair: {
+    action: "Unpair car",
+    title: "Unpair {{name}}?",
+    body: "This phone stops being its key, so have another key with you. The car and its history stay in your garage. To pair again you’ll need the code on its module.",
+    confirm: "Unpair",
+  },
+} as const;
