@@ -35,17 +35,27 @@ export class StartConfirmation {
   async setConfirmationEnabled(
     isEnabled: boolean,
   ): Promise<AuthenticationResult> {
-    if (isEnabled && !(await this.authenticator.isAvailable()))
-      return "unavailable";
-    if (!isEnabled) {
-      // `unavailable` passes: removing the phone's passcode required that passcode.
-      const result = await this.authenticator.authenticateOwner(
-        "disableConfirmation",
-      );
-      if (result === "cancelled" || result === "failed") return result;
-    }
-    await this.settings.updateSettings({ confirmEngineStart: isEnabled });
-    return "confirmed";
+    const result = isEnabled
+      ? await this.authoriseEnabling()
+      : await this.authoriseDisabling();
+    if (result === "confirmed")
+      await this.settings.updateSettings({ confirmEngineStart: isEnabled });
+    return result;
+  }
+
+  private async authoriseEnabling(): Promise<AuthenticationResult> {
+    return (await this.authenticator.isAvailable())
+      ? "confirmed"
+      : "unavailable";
+  }
+
+  private async authoriseDisabling(): Promise<AuthenticationResult> {
+    const result = await this.authenticator.authenticateOwner(
+      "disableConfirmation",
+    );
+    if (result !== "unavailable") return result;
+    // Removing the phone's passcode required that passcode. A sensor fault proves nothing.
+    return (await this.authenticator.isAvailable()) ? "failed" : "confirmed";
   }
 
   private async isRequired(): Promise<boolean> {

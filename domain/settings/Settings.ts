@@ -1,4 +1,6 @@
 import { boolean, type InferType, object, string } from "yup";
+import { encodeUtf8 } from "@/core/encoding";
+import { parseJsonObject } from "@/core/json";
 import { TEMPERATURE_UNITS } from "@/domain/settings/temperature";
 
 const settingsSchema = object({
@@ -13,11 +15,13 @@ export type Settings = InferType<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.validateSync({});
 
-/** A missing field takes its default. Text that is not valid settings yields all the defaults. */
+/** A missing or invalid field takes its default without affecting the others. */
 export function parseSettings(json: string): Settings {
-  try {
-    return settingsSchema.validateSync(JSON.parse(json));
-  } catch {
-    return DEFAULT_SETTINGS;
-  }
+  const storedFields = Object.entries(parseJsonObject(encodeUtf8(json)) ?? {});
+  const validFields = storedFields.filter(
+    ([name, value]) =>
+      Object.keys(DEFAULT_SETTINGS).includes(name) &&
+      settingsSchema.isValidSync({ [name]: value }, { strict: true }),
+  );
+  return settingsSchema.validateSync(Object.fromEntries(validFields));
 }
