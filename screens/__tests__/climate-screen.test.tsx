@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { Settings } from "@/domain/settings/Settings";
 import type { FuelType } from "@/domain/vehicles/Vehicle";
 import { createConnectedApp } from "@/test/createConnectedApp";
@@ -76,7 +76,7 @@ describe("Climate with the engine running", () => {
   it("disables Send when the link drops", async () => {
     const app = await openClimate({ engineOn: true });
 
-    app.link.setInRange(app.simulatedModule.id, false);
+    act(() => app.link.setInRange(app.simulatedModule.id, false));
     await advanceApp(app);
 
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();

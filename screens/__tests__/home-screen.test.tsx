@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import * as cardView from "@/components/commands/command-card-view";
 import * as overviewView from "@/components/home/car-overview-view";
 import { HOUR_MS, SECOND_MS } from "@/core/durations";
@@ -23,7 +23,7 @@ describe("Home", () => {
   it("shows how long ago an unreachable car was seen", async () => {
     const app = await renderConnectedApp();
 
-    app.link.setInRange(app.simulatedModule.id, false);
+    act(() => app.link.setInRange(app.simulatedModule.id, false));
     await advanceApp(app, 2 * HOUR_MS);
 
     expect(screen.getByText("Out of range · 2 h ago")).toBeOnTheScreen();
@@ -34,7 +34,7 @@ describe("Home", () => {
     async (name) => {
       const app = await renderConnectedApp();
 
-      app.link.setInRange(app.simulatedModule.id, false);
+      act(() => app.link.setInRange(app.simulatedModule.id, false));
       await advanceApp(app);
 
       expect(screen.getByRole("button", { name })).toBeDisabled();
@@ -46,7 +46,7 @@ describe("Home", () => {
     ["Status", "Status"],
   ])("opens %s while out of range", async (cardName, tabName) => {
     const app = await renderConnectedApp();
-    app.link.setInRange(app.simulatedModule.id, false);
+    act(() => app.link.setInRange(app.simulatedModule.id, false));
     await advanceApp(app);
 
     await pressButton(app, cardName);
@@ -56,7 +56,7 @@ describe("Home", () => {
 
   it("opens the Bluetooth settings from the banner while Bluetooth is off", async () => {
     const app = await renderConnectedApp();
-    app.link.setBluetoothState("off");
+    act(() => app.link.setBluetoothState("off"));
     await advanceApp(app);
 
     await pressButton(app, "Settings");
@@ -69,7 +69,7 @@ describe("Home", () => {
   it("offers to pair again after the module is reset", async () => {
     const app = await renderConnectedApp();
 
-    app.simulatedModule.resetModule();
+    act(() => app.simulatedModule.resetModule());
     await advanceApp(app);
 
     expect(
