@@ -22,7 +22,7 @@ import type {
   VehicleService,
 } from "@/domain/vehicles/VehicleService";
 
-export const PAIRING_CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+const PAIRING_CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 /** Android's GATT error 133 is routine, and a second attempt usually succeeds. */
 const MAX_CONNECT_ATTEMPT_COUNT = 3;
 
