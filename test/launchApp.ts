@@ -27,7 +27,7 @@ export function createApp(
     ...environment.phone.adapters,
     appInfo: { version: "1.0.0", platform: "ios" },
     clock: appProcess.clock,
-    crashReporter: environment.crashReporter,
+    crashReporter: appProcess.guardAdapter(environment.crashReporter),
     crypto: environment.crypto,
     keyStore: appProcess.guardAdapter(environment.keyStore),
     link: appProcess.guardAdapter(environment.link),

@@ -16,9 +16,10 @@ import {
 import type { PermissionService } from "@/domain/permissions/PermissionService";
 import { isProximityActive } from "@/domain/proximity/isProximityActive";
 import { waitUntilSettled } from "@/domain/time/waitUntilSettled";
+import type { Vehicle } from "@/domain/vehicles/Vehicle";
 
 /** How long a module that does not acknowledge `setAutoLock` can delay its release. */
-const RELEASE_TIMEOUT_MS = 2 * SECOND_MS;
+export const RELEASE_TIMEOUT_MS = 2 * SECOND_MS;
 
 interface Dependencies
   extends Omit<
@@ -43,15 +44,16 @@ export class ConnectionService {
   constructor(private readonly dependencies: Dependencies) {}
 
   startService(): void {
-    const { bluetooth, lifecycle, permissions, vehicles } = this.dependencies;
+    const { bluetooth, keys, lifecycle, permissions, vehicles } =
+      this.dependencies;
     const updateConnector = () => this.updateConnector();
     if (vehicles.getActiveVehicle() !== null) bluetooth.startMonitoring();
-    bluetooth.store.subscribe(updateConnector);
-    permissions.store.subscribe(updateConnector);
-    vehicles.store.subscribe(updateConnector);
-    // A pending connection is slow on Android, and the owner has just opened the app to use it.
+    for (const { store } of [bluetooth, keys, permissions, vehicles])
+      store.subscribe(updateConnector);
     lifecycle.onForegroundChange((isForeground) => {
+      // A pending connection is slow on Android, and the owner has just opened the app to use it.
       if (isForeground) this.retryConnection();
+      else this.connector?.prepareForBackground();
     });
     updateConnector();
   }
@@ -91,8 +93,10 @@ export class ConnectionService {
 
   private updateConnector(): void {
     if (this.isSuspended) return;
-    const vehicle = this.dependencies.vehicles.getActiveVehicle();
+    const vehicle = this.getPairedVehicle();
     const { bluetoothState } = this.dependencies.bluetooth.store.getState();
+    if (this.connector?.vehicle.keyRef !== vehicle?.keyRef)
+      this.stopConnector("released");
     if (vehicle === null || bluetoothState !== "on") {
       this.stopConnector("linkLost");
       const isAwaitingRadio = vehicle !== null && bluetoothState === null;
@@ -101,16 +105,28 @@ export class ConnectionService {
         problem: null,
       });
     } else if (this.connector === null) {
-      this.connector = new VehicleConnector(vehicle, {
-        ...this.dependencies,
-        events: this.events,
-        onStateChange: (state) => this.publishState(state),
-        shouldAutoLock: () => this.shouldAutoLock(),
-      });
-      this.connector.startConnecting();
+      this.startConnector(vehicle);
     } else {
       void this.getSession()?.updateAutoLock();
     }
+  }
+
+  /** The active vehicle, unless its key is known to be missing. */
+  private getPairedVehicle(): Vehicle | null {
+    const { keys, vehicles } = this.dependencies;
+    const vehicle = vehicles.getActiveVehicle();
+    const { missingKeyRefs } = keys.store.getState();
+    return vehicle && !missingKeyRefs.includes(vehicle.keyRef) ? vehicle : null;
+  }
+
+  private startConnector(vehicle: Vehicle): void {
+    this.connector = new VehicleConnector(vehicle, {
+      ...this.dependencies,
+      events: this.events,
+      onStateChange: (state) => this.publishState(state),
+      shouldAutoLock: () => this.shouldAutoLock(),
+    });
+    this.connector.startConnecting();
   }
 
   private stopConnector(reason: "released" | "linkLost"): void {

@@ -51,6 +51,8 @@ export class RequestChannel {
     persistSeq: PersistSeq,
   ): Promise<RequestResult> {
     const { clock, counters } = this.options;
+    // Read before any wait, so that the module rejects a request that was suspended with the app.
+    const ts = Math.floor(clock.getWallTimeMs() / SECOND_MS);
     return this.mutex.runExclusive<RequestResult>(async () => {
       if (this.isClosed) return { type: "linkLost" };
       counters.txCounter += 1;
@@ -58,7 +60,7 @@ export class RequestChannel {
       await waitUntilSettled(clock, persistSeq(seq), PERSIST_TIMEOUT_MS);
       return this.isClosed
         ? { type: "linkLost" }
-        : this.writeRequest(seq, request);
+        : this.writeRequest(seq, ts, request);
     });
   }
 
@@ -76,10 +78,10 @@ export class RequestChannel {
 
   private writeRequest(
     seq: number,
+    ts: number,
     { cmd, args }: ModuleRequest,
   ): Promise<RequestResult> {
     const { clock, connection, crypto, key } = this.options;
-    const ts = Math.floor(clock.getWallTimeMs() / SECOND_MS);
     const frame = encryptFrame(crypto, key, encodeJson({ seq, cmd, args, ts }));
     return new Promise((resolve) => {
       const settleRequest = (result: RequestResult) => {

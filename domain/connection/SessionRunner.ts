@@ -75,6 +75,9 @@ export class SessionRunner {
       onEnd: (reason) => {
         this.session = null;
         onEnd(reason);
+        // A module forgets `autoLock` together with the key.
+        if (reason === "unpaired")
+          events.emit("autoLockChanged", vehicleId, false);
         if (session.hasSynced) {
           this.setLinkLostAt(
             reason === "linkLost" ? clock.getWallTimeMs() : null,

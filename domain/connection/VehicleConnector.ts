@@ -36,7 +36,7 @@ export interface VehicleConnectorDependencies
   onStateChange(state: ConnectionState): void;
 }
 
-/** Connects to one pairing of one vehicle, and reconnects until it is stopped or has no key. */
+/** Connects to one pairing of one vehicle, and reconnects until it is stopped. */
 export class VehicleConnector {
   private readonly runner: SessionRunner;
   /** Holds the timeout of a direct attempt, or the delay before the next attempt. */
@@ -69,6 +69,11 @@ export class VehicleConnector {
     void this.runAttempt();
   }
 
+  /** Timers stop in the background, so a backoff or a direct attempt becomes a pending connection. */
+  prepareForBackground(): void {
+    if (this.timer.hasPendingTask()) void this.runAttempt();
+  }
+
   stopConnecting(reason: "released" | "linkLost"): void {
     this.timer.cancelTask();
     this.attempt.abort();
@@ -89,11 +94,11 @@ export class VehicleConnector {
       if (!signal.aborted) this.scheduleRetry("keyUnreadable");
       return;
     }
-    if (signal.aborted) return;
-    if (this.key === null || this.retryState.problem === "keyUnreadable")
+    // `readKey` publishes a missing key, upon which `ConnectionService` stops this connector.
+    if (signal.aborted || this.key === null) return;
+    if (this.retryState.problem === "keyUnreadable")
       this.retryState = INITIAL_RETRY_STATE;
-    if (this.key === null) this.publishStatus("outOfRange");
-    else await this.connectModule(this.key, signal);
+    await this.connectModule(this.key, signal);
   }
 
   private async connectModule(
@@ -145,7 +150,6 @@ export class VehicleConnector {
   }
 
   private async deleteRevokedKey(signal: AbortSignal): Promise<void> {
-    this.key = null;
     this.publishStatus("outOfRange");
     try {
       await this.dependencies.keys.deleteKey(this.vehicle.keyRef);
@@ -157,14 +161,13 @@ export class VehicleConnector {
   private scheduleRetry(outcome: AttemptOutcome): void {
     const { clock, lifecycle } = this.dependencies;
     this.attempt.abort();
-    this.retryState = applyAttemptOutcome(this.retryState, outcome);
-    this.publishWaitingStatus();
-    const attemptDurationMs = clock.getMonotonicTimeMs() - this.attemptStartMs;
-    const delayMs = getRetryDelayMs(
+    this.retryState = applyAttemptOutcome(
       this.retryState,
-      lifecycle.isForeground(),
-      attemptDurationMs,
+      outcome,
+      clock.getMonotonicTimeMs() - this.attemptStartMs,
     );
+    this.publishWaitingStatus();
+    const delayMs = getRetryDelayMs(this.retryState, lifecycle.isForeground());
     // With timers suspended, even a delay of 0 would wait for an event that cannot come.
     if (delayMs === 0) void this.runAttempt();
     else this.timer.scheduleTask(delayMs, () => void this.runAttempt());

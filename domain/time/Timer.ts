@@ -6,11 +6,18 @@ export class Timer {
 
   constructor(private readonly clock: Clock) {}
 
+  hasPendingTask(): boolean {
+    return this.cancelScheduledTask !== null;
+  }
+
   scheduleTask(delayMs: number, task: () => void): void {
     this.cancelTask();
     this.cancelScheduledTask = this.clock.scheduleTask(
       Math.max(delayMs, 0),
-      task,
+      () => {
+        this.cancelScheduledTask = null;
+        task();
+      },
     );
   }
 
