@@ -38,6 +38,7 @@ export async function createBlePlxApp(config: Partial<FakeBleConfig> = {}) {
     createManager: (options) => manager.createClient(options),
     onNativeEvent,
     permissions: {
+      isLocationRequiredToScan: false,
       checkPermissions: async () => true,
       requestPermissions: async () => {},
     },
