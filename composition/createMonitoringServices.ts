@@ -25,13 +25,13 @@ export function createMonitoringServices(
   repositories: Repositories,
   t: TFunction,
 ) {
-  const { location, settings, storage, vehicles } = base;
+  const { settings, storage, vehicles } = base;
   const parking = new ParkedLocationService(
     repositories.parkedLocations,
     storage,
   );
   const signal = new SignalMonitor(base);
-  const exclusionZone = new ExclusionZoneMonitor(location, parking);
+  const exclusionZone = new ExclusionZoneMonitor({ ...base, parking, signal });
   const proximity = new ProximityService({ ...base, exclusionZone, signal });
   const alertRules = new AlertRuleService({
     ...base,

@@ -10,30 +10,25 @@ import { classifySignal } from "@/domain/proximity/classifySignal";
 import type { ExclusionZoneMonitor } from "@/domain/proximity/ExclusionZoneMonitor";
 import { isProximityActive } from "@/domain/proximity/isProximityActive";
 import {
-  advanceProximity,
-  applyBluetoothOn,
-  applyCarLocked,
-  applyCarUnlocked,
-  applyManualLock,
-  applyManualUnlock,
-  applyRestoredConnection,
-  createProximityState,
-  getNextDeadlineMs,
+  INITIAL_PROXIMITY_STATE,
   type ProximityAction,
-  type ProximityState,
+  type ProximityEvent,
+  type ProximityInput,
   type SignalLevel,
+} from "@/domain/proximity/ProximityState";
+import {
+  advanceProximity,
+  applyProximityEvent,
+  CONNECT_GRACE_MS,
+  FAR_DELAY_MS,
+  getNextDeadlineMs,
 } from "@/domain/proximity/proximityStateMachine";
 import type { SignalMonitor } from "@/domain/proximity/SignalMonitor";
 import { Timer } from "@/domain/time/Timer";
 import type { Vehicle } from "@/domain/vehicles/Vehicle";
 import type { VehicleService } from "@/domain/vehicles/VehicleService";
-import {
-  type AutoLockBlocker,
-  getAutoLockBlocker,
-} from "@/domain/vehicles/VehicleState";
+import type { AutoLockBlocker } from "@/domain/vehicles/VehicleState";
 import type { VehicleStateService } from "@/domain/vehicles/VehicleStateService";
-
-type ApplyEvent = (state: ProximityState, nowMs: number) => ProximityState;
 
 interface ProximityEvents {
   /** Repeats for as long as the condition holds. */
@@ -57,51 +52,43 @@ interface Dependencies {
 export class ProximityService {
   readonly events = createNanoEvents<ProximityEvents>();
   private readonly timer: Timer;
-  /** Null while proximity mode is off. Each pairing of each car starts from a new state. */
-  private machine: {
-    keyRef: string;
-    state: ProximityState;
-    signal: SignalLevel;
-  } | null = null;
+  private state = INITIAL_PROXIMITY_STATE;
+  /** The pairing that `state` belongs to. Null discards `state`. */
+  private keyRef: string | null = null;
   private isSuspended = false;
 
   constructor(private readonly dependencies: Dependencies) {
-    const {
-      bluetooth,
-      clock,
-      commands,
-      connection,
-      permissions,
-      signal,
-      vehicles,
-      vehicleStates,
-    } = dependencies;
+    const { bluetooth, commands, connection, vehicleStates } = dependencies;
+    const { clock, exclusionZone, permissions, signal, vehicles } =
+      dependencies;
     this.timer = new Timer(clock);
-    const advanceMachine = () => this.advanceMachine();
-    for (const { store } of [permissions, signal, vehicles])
-      store.subscribe(advanceMachine);
-    bluetooth.store.subscribe(({ bluetoothState }) =>
-      this.advanceMachine(
-        bluetoothState === "on" ? applyBluetoothOn : undefined,
-      ),
-    );
+    for (const { store } of [exclusionZone, permissions, signal, vehicles])
+      store.subscribe(() => this.advanceMachine());
+    bluetooth.store.subscribe(({ bluetoothState }) => {
+      if (bluetoothState === "on") this.advanceMachine("connectingStarted");
+      else this.advanceMachine();
+    });
     connection.events.on("connected", (_vehicleId, restoredLinkLostAt) =>
       this.handleConnection(restoredLinkLostAt),
     );
+    connection.events.on("disconnected", (_vehicleId, isReleased) => {
+      // A disconnection that the app made, as it does to pair, is not a departure.
+      if (isReleased) this.keyRef = null;
+      this.advanceMachine();
+    });
     commands.events.on("commandStarted", (command) =>
       this.handleCommand(command),
     );
     vehicleStates.events.on("frameApplied", ({ locked }, previous) => {
-      if (previous === null || previous.locked === locked)
-        this.advanceMachine();
-      else this.advanceMachine(locked ? applyCarLocked : applyCarUnlocked);
+      if (locked && !previous?.locked) this.advanceMachine("carLocked");
+      else if (!locked && previous?.locked) this.advanceMachine("carUnlocked");
+      else this.advanceMachine();
     });
   }
 
-  /** For calibration, in which the owner walks away and back on purpose. */
+  /** For calibration, in which the owner walks away on purpose. Due actions follow the resumption. */
   suspendActions(): Unsubscribe {
     this.isSuspended = true;
-    this.advanceMachine();
     return () => {
       this.isSuspended = false;
       this.advanceMachine();
@@ -109,68 +96,59 @@ export class ProximityService {
   }
 
   private handleConnection(restoredLinkLostAt: number | null): void {
-    const now = this.dependencies.clock.getWallTimeMs();
-    const disconnectedMs = now - (restoredLinkLostAt ?? now);
-    this.advanceMachine((state) =>
-      applyRestoredConnection(state, disconnectedMs),
-    );
+    if (restoredLinkLostAt === null) return;
+    const disconnectedMs =
+      this.dependencies.clock.getWallTimeMs() - restoredLinkLostAt;
+    if (disconnectedMs >= CONNECT_GRACE_MS + FAR_DELAY_MS)
+      this.advanceMachine("restoredWhileFar");
   }
 
   private handleCommand({ command, source }: Command): void {
     if (source !== "manual") return;
-    if (command === "lock") this.advanceMachine(applyManualLock);
-    if (command === "unlock") this.advanceMachine(applyManualUnlock);
+    if (command === "lock") this.advanceMachine("manualLock");
+    if (command === "unlock") this.advanceMachine("manualUnlock");
   }
 
-  private advanceMachine(applyEvent: ApplyEvent = (state) => state): void {
-    const {
-      clock,
-      commands,
-      exclusionZone,
-      permissions,
-      vehicles,
-      vehicleStates,
-    } = this.dependencies;
+  private advanceMachine(event?: ProximityEvent): void {
+    const { permissions, vehicles } = this.dependencies;
     const vehicle = vehicles.getActiveVehicle();
+    const { location } = permissions.store.getState();
     this.timer.cancelTask();
-    if (
-      vehicle === null ||
-      this.isSuspended ||
-      !isProximityActive(vehicle, permissions.store.getState().location)
-    ) {
-      this.machine = null;
+    if (vehicle === null || !isProximityActive(vehicle, location)) {
+      this.keyRef = null;
       return;
     }
 
-    const nowMs = clock.getMonotonicTimeMs();
-    const previous =
-      this.machine?.keyRef === vehicle.keyRef ? this.machine : null;
-    const signal = this.getSignalLevel(vehicle);
-    if (
-      signal === "strong" &&
-      previous?.signal !== "strong" &&
-      vehicle.exclusionZone !== null
-    ) {
-      void exclusionZone
-        .refreshPhonePosition()
-        .then(() => this.advanceMachine());
-    }
-    const { state, action } = advanceProximity(
-      applyEvent(previous?.state ?? createProximityState(nowMs), nowMs),
-      {
-        nowMs,
-        signal,
-        car: vehicleStates.getLiveState(),
-        exclusion: exclusionZone.getExclusionStatus(vehicle),
-        isCommandPending: commands.isBusy(),
-      },
-    );
-    this.machine = { keyRef: vehicle.keyRef, state, signal };
+    const input = this.readInput(vehicle);
+    if (this.keyRef !== vehicle.keyRef) this.resetState(vehicle, input.nowMs);
+    if (event) this.state = applyProximityEvent(this.state, event, input.nowMs);
+    const { state, action } = advanceProximity(this.state, input);
+    this.state = state;
 
-    const deadlineMs = getNextDeadlineMs(state, nowMs);
+    const deadlineMs = getNextDeadlineMs(state, input.nowMs);
     if (deadlineMs !== null)
-      this.timer.scheduleTask(deadlineMs - nowMs, () => this.advanceMachine());
+      this.timer.scheduleTask(deadlineMs - input.nowMs, () =>
+        this.advanceMachine(),
+      );
     if (action !== null) void this.performAction(action, vehicle.id);
+  }
+
+  private resetState({ keyRef }: Vehicle, nowMs: number): void {
+    this.keyRef = keyRef;
+    this.state = INITIAL_PROXIMITY_STATE;
+    if (this.dependencies.connection.getSession() === null)
+      this.state = applyProximityEvent(this.state, "connectingStarted", nowMs);
+  }
+
+  private readInput(vehicle: Vehicle): ProximityInput {
+    const { clock, commands, exclusionZone, vehicleStates } = this.dependencies;
+    return {
+      nowMs: clock.getMonotonicTimeMs(),
+      signal: this.getSignalLevel(vehicle),
+      car: vehicleStates.getLiveState(),
+      exclusion: exclusionZone.getExclusionStatus(vehicle),
+      canSendCommand: !commands.isBusy() && !this.isSuspended,
+    };
   }
 
   private getSignalLevel(vehicle: Vehicle): SignalLevel {
@@ -178,29 +156,22 @@ export class ProximityService {
     if (bluetooth.store.getState().bluetoothState !== "on")
       return "bluetoothOff";
     if (connection.getSession() === null) return "disconnected";
-    const { smoothedRssi } = signal.store.getState();
-    return smoothedRssi === null
-      ? "unknown"
-      : classifySignal(smoothedRssi, vehicle);
+    return classifySignal(signal.store.getState().smoothedRssi, vehicle);
   }
 
   private async performAction(
     action: ProximityAction,
     vehicleId: string,
   ): Promise<void> {
-    const { commands, connection, vehicleStates } = this.dependencies;
-    if (action === "reportBlocked") {
-      const car = vehicleStates.getLiveState();
-      const blocker = car && getAutoLockBlocker(car);
-      if (blocker !== null)
-        this.events.emit("autoLockBlocked", vehicleId, blocker);
+    if (action.type === "reportBlocked") {
+      this.events.emit("autoLockBlocked", vehicleId, action.blocker);
       return;
     }
-    const result = await commands.sendCommand(action, "proximity");
+    const { commands, connection } = this.dependencies;
+    const { status } = await commands.sendCommand(action.type, "proximity");
     // After a link drop the module locks the car itself, so that is not a failure.
-    const hasFailed =
-      result.status !== "ok" && connection.getSession() !== null;
-    if (action === "lock" && hasFailed)
+    const hasFailed = status !== "ok" && connection.getSession() !== null;
+    if (action.type === "lock" && hasFailed)
       this.events.emit("autoLockFailed", vehicleId);
   }
 }

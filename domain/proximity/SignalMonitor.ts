@@ -4,9 +4,11 @@ import { MINUTE_MS, SECOND_MS } from "@/core/durations";
 import { computeMean } from "@/core/math";
 import type { Unsubscribe } from "@/core/Unsubscribe";
 import type { ConnectionService } from "@/domain/connection/ConnectionService";
+import type { PermissionService } from "@/domain/permissions/PermissionService";
 import type { AppLifecycle } from "@/domain/ports/AppLifecycle";
 import type { Clock } from "@/domain/ports/Clock";
 import { classifySignal } from "@/domain/proximity/classifySignal";
+import { isProximityActive } from "@/domain/proximity/isProximityActive";
 import { Timer } from "@/domain/time/Timer";
 import type { VehicleService } from "@/domain/vehicles/VehicleService";
 
@@ -26,6 +28,7 @@ interface Dependencies {
   clock: Clock;
   connection: ConnectionService;
   lifecycle: AppLifecycle;
+  permissions: PermissionService;
   vehicles: VehicleService;
 }
 
@@ -38,11 +41,13 @@ export class SignalMonitor {
   readonly events = createNanoEvents<SignalEvents>();
   private readonly timer: Timer;
   private samples: number[] = [];
+  private sampleIntervalMs = SLOW_SAMPLE_INTERVAL_MS;
   private approachEndMs = 0;
   private fastSamplingRequestCount = 0;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { clock, connection, lifecycle, vehicles } = dependencies;
+    const { clock, connection, lifecycle, permissions, vehicles } =
+      dependencies;
     this.timer = new Timer(clock);
     connection.events.on("connected", () => {
       this.approachEndMs = clock.getMonotonicTimeMs() + APPROACH_DURATION_MS;
@@ -53,17 +58,25 @@ export class SignalMonitor {
       this.samples = [];
       this.store.setState({ smoothedRssi: null });
     });
-    lifecycle.onForegroundChange(() => this.restartSampling());
-    vehicles.store.subscribe(() => this.restartSampling());
+    const updateSampleRate = () => this.updateSampleRate();
+    lifecycle.onForegroundChange(updateSampleRate);
+    permissions.store.subscribe(updateSampleRate);
+    vehicles.store.subscribe(updateSampleRate);
   }
 
   /** For setting proximity mode up. Sampling stays fast until the returned function is called. */
   requestFastSampling(): Unsubscribe {
     this.fastSamplingRequestCount += 1;
-    this.restartSampling();
+    this.updateSampleRate();
     return () => {
       this.fastSamplingRequestCount -= 1;
     };
+  }
+
+  /** A shorter interval applies at once, and a longer one from the next sample. */
+  private updateSampleRate(): void {
+    if (this.getSampleIntervalMs() < this.sampleIntervalMs)
+      this.restartSampling();
   }
 
   private restartSampling(): void {
@@ -74,9 +87,10 @@ export class SignalMonitor {
     const { clock, connection } = this.dependencies;
     const session = connection.getSession();
     if (session === null) return;
+    this.sampleIntervalMs = this.getSampleIntervalMs();
     // Counted from the due time: in the background a task runs late, on the next Bluetooth event.
     const nowMs = clock.getMonotonicTimeMs();
-    const nextDueMs = Math.max(dueMs + this.getSampleIntervalMs(nowMs), nowMs);
+    const nextDueMs = Math.max(dueMs + this.sampleIntervalMs, nowMs);
     this.timer.scheduleTask(
       nextDueMs - nowMs,
       () => void this.takeSample(nextDueMs),
@@ -97,13 +111,17 @@ export class SignalMonitor {
       this.events.emit("phoneNear", vehicle.id);
   }
 
-  private getSampleIntervalMs(nowMs: number): number {
-    const { lifecycle, vehicles } = this.dependencies;
+  private getSampleIntervalMs(): number {
+    const { clock, lifecycle, permissions, vehicles } = this.dependencies;
     const isProximityInUse =
       this.fastSamplingRequestCount > 0 ||
-      vehicles.getActiveVehicle()?.proximityEnabled;
+      isProximityActive(
+        vehicles.getActiveVehicle(),
+        permissions.store.getState().location,
+      );
     const isLatencyCritical =
-      lifecycle.isForeground() || nowMs < this.approachEndMs;
+      lifecycle.isForeground() ||
+      clock.getMonotonicTimeMs() < this.approachEndMs;
     return isProximityInUse && isLatencyCritical
       ? FAST_SAMPLE_INTERVAL_MS
       : SLOW_SAMPLE_INTERVAL_MS;

@@ -1,174 +1,74 @@
 import { SECOND_MS } from "@/core/durations";
-import {
-  getAutoLockBlocker,
-  type VehicleState,
-} from "@/domain/vehicles/VehicleState";
+import type {
+  ProximityAction,
+  ProximityEvent,
+  ProximityInput,
+  ProximityState,
+} from "@/domain/proximity/ProximityState";
+import { getAutoLockBlocker } from "@/domain/vehicles/VehicleState";
 
 export const FAR_DELAY_MS = 10 * SECOND_MS;
-export const STARTUP_GRACE_MS = 30 * SECOND_MS;
+export const CONNECT_GRACE_MS = 30 * SECOND_MS;
 export const COOLDOWN_MS = 30 * SECOND_MS;
 export const RELOCK_DELAY_MS = 60 * SECOND_MS;
 
-/** `weak` is below `lockRssi`, `strong` is above `unlockRssi`, and `unknown` is before five samples. */
-export type SignalLevel =
-  "bluetoothOff" | "disconnected" | "unknown" | "weak" | "medium" | "strong";
-export type ExclusionStatus = "inside" | "outside" | "unknown";
-export type ProximityAction = "unlock" | "lock" | "reportBlocked";
+const NOT_FAR = { isFar: false, farDeadlineMs: null };
 
-export interface ProximityInput {
-  nowMs: number;
-  signal: SignalLevel;
-  /** Null unless reported on the open connection. */
-  car: Pick<VehicleState, "locked" | "engineOn" | "doorsOpen"> | null;
-  exclusion: ExclusionStatus;
-  isCommandPending: boolean;
-}
-
-/** Times are monotonic. */
-export interface ProximityState {
-  /** Until then, being disconnected does not count towards being far. */
-  graceEndMs: number;
-  /** When the phone becomes far, unless the signal recovers first. */
-  farDeadlineMs: number | null;
-  isFar: boolean;
-  isUnlockArmed: boolean;
-  cooldownEndMs: number;
-  relockDeadlineMs: number | null;
-}
-
-interface Transition {
-  state: ProximityState;
-  action: ProximityAction | null;
-}
-
-export function createProximityState(nowMs: number): ProximityState {
-  return {
-    graceEndMs: nowMs + STARTUP_GRACE_MS,
-    farDeadlineMs: null,
-    isFar: false,
-    isUnlockArmed: false,
-    cooldownEndMs: nowMs,
-    relockDeadlineMs: null,
-  };
-}
-
-export function applyBluetoothOn(
+export function applyProximityEvent(
   state: ProximityState,
+  event: ProximityEvent,
   nowMs: number,
 ): ProximityState {
-  return {
-    ...state,
-    graceEndMs: nowMs + STARTUP_GRACE_MS,
-    farDeadlineMs: null,
-  };
+  switch (event) {
+    case "connectingStarted":
+      return { ...state, graceEndMs: nowMs + CONNECT_GRACE_MS };
+    case "restoredWhileFar":
+      return { ...state, isUnlockArmed: true };
+    case "manualLock":
+      return { ...state, ...NOT_FAR, isUnlockArmed: false };
+    case "manualUnlock":
+      return { ...startCooldownIfFar(state, nowMs), relockDeadlineMs: null };
+    case "carUnlocked":
+      return startCooldownIfFar(state, nowMs);
+    case "carLocked":
+      return { ...state, relockDeadlineMs: null };
+  }
 }
 
-/** iOS waited for the car while the app was terminated, so that time counts as disconnected. */
-export function applyRestoredConnection(
-  state: ProximityState,
-  disconnectedMs: number,
-): ProximityState {
-  return disconnectedMs >= STARTUP_GRACE_MS + FAR_DELAY_MS
-    ? { ...state, isUnlockArmed: true }
-    : state;
-}
-
-export function applyManualLock(state: ProximityState): ProximityState {
-  return { ...state, farDeadlineMs: null, isFar: false, isUnlockArmed: false };
-}
-
-export function applyManualUnlock(
-  state: ProximityState,
-  nowMs: number,
-): ProximityState {
-  return { ...applyCarUnlocked(state, nowMs), relockDeadlineMs: null };
-}
-
-/** Also covers the fob: whoever unlocks the car while the phone is far gets time to open a door. */
-export function applyCarUnlocked(
-  state: ProximityState,
-  nowMs: number,
-): ProximityState {
-  return state.isFar ? startCooldown(state, nowMs) : state;
-}
-
-export function applyCarLocked(state: ProximityState): ProximityState {
-  return { ...state, relockDeadlineMs: null };
-}
-
-/** Actions follow from the present conditions, so one that has to wait is found again later. */
+/** The action follows from the present conditions, so one that has to wait is found again later. */
 export function advanceProximity(
   previous: ProximityState,
   input: ProximityInput,
-): Transition {
-  const state = disarmUnlock(
-    cancelRelock(trackSignal(expireFarDeadline(previous, input), input), input),
-    input,
-  );
-  const { nowMs, signal, car, exclusion, isCommandPending } = input;
-  if (car === null || isCommandPending || nowMs < state.cooldownEndMs)
-    return { state, action: null };
-
-  if (car.locked) {
-    const isUnlockDue =
-      state.isUnlockArmed && signal === "strong" && exclusion === "outside";
-    if (!isUnlockDue) return { state, action: null };
-    const relockDeadlineMs = nowMs + RELOCK_DELAY_MS;
-    return {
-      state: {
-        ...startCooldown(state, nowMs),
-        isUnlockArmed: false,
-        relockDeadlineMs,
-      },
-      action: "unlock",
-    };
-  }
-
-  const isLockDue =
-    (state.isFar && signal === "weak") ||
-    hasPassed(state.relockDeadlineMs, nowMs);
-  if (!isLockDue) return { state, action: null };
-  if (getAutoLockBlocker(car) !== null)
-    return { state, action: "reportBlocked" };
-  return { state: startCooldown(state, nowMs), action: "lock" };
+): { state: ProximityState; action: ProximityAction | null } {
+  // The deadline comes first: with timers suspended, a reconnect can be the first event after it.
+  let state = expireFarDeadline(previous, input);
+  state = trackSignal(state, input);
+  state = cancelRelock(state, input);
+  state = disarmUnlock(state, input);
+  const action = selectAction(state, input);
+  return { state: recordAction(state, action, input.nowMs), action };
 }
 
 /** The next time at which `advanceProximity` can change its result without new input. */
 export function getNextDeadlineMs(
-  state: ProximityState,
+  { farDeadlineMs, cooldownEndMs, relockDeadlineMs }: ProximityState,
   nowMs: number,
 ): number | null {
-  const deadlinesMs = [
-    state.farDeadlineMs,
-    state.cooldownEndMs,
-    state.relockDeadlineMs,
-  ]
+  const deadlinesMs = [farDeadlineMs, cooldownEndMs, relockDeadlineMs]
     .filter((deadlineMs) => deadlineMs !== null)
     .filter((deadlineMs) => deadlineMs > nowMs);
   return deadlinesMs.length === 0 ? null : Math.min(...deadlinesMs);
 }
 
-/** Precedes `trackSignal`: with timers suspended, the reconnect is the first event after the deadline. */
-function expireFarDeadline(
-  state: ProximityState,
-  { nowMs }: ProximityInput,
-): ProximityState {
+function expireFarDeadline(state: ProximityState, { nowMs }: ProximityInput) {
   if (!hasPassed(state.farDeadlineMs, nowMs)) return state;
-  return { ...state, farDeadlineMs: null, isFar: true, isUnlockArmed: true };
+  return { ...state, isFar: true, farDeadlineMs: null, isUnlockArmed: true };
 }
 
-function trackSignal(
-  state: ProximityState,
-  { nowMs, signal }: ProximityInput,
-): ProximityState {
+function trackSignal(state: ProximityState, { nowMs, signal }: ProximityInput) {
   switch (signal) {
     case "bluetoothOff":
-      return {
-        ...state,
-        farDeadlineMs: null,
-        isFar: false,
-        isUnlockArmed: false,
-      };
+      return { ...state, ...NOT_FAR, isUnlockArmed: false };
     case "disconnected":
       return startFarDelay(state, Math.max(nowMs, state.graceEndMs));
     case "weak":
@@ -177,42 +77,75 @@ function trackSignal(
       return state;
     case "medium":
     case "strong":
-      return { ...state, farDeadlineMs: null, isFar: false };
+      return { ...state, ...NOT_FAR };
   }
 }
 
-/** The re-lock is for an auto-unlock that nobody used. */
-function cancelRelock(
-  state: ProximityState,
-  { nowMs, car }: ProximityInput,
-): ProximityState {
+/** The re-lock is for an auto-unlock that succeeded and that nobody used. */
+function cancelRelock(state: ProximityState, { nowMs, car }: ProximityInput) {
   if (car === null) return state;
-  const isNeedless =
-    car.doorsOpen ||
-    car.engineOn ||
-    (car.locked && hasPassed(state.relockDeadlineMs, nowMs));
-  return isNeedless ? { ...state, relockDeadlineMs: null } : state;
+  const isUsed = car.doorsOpen || car.engineOn;
+  const hasFailed = car.locked && hasPassed(state.relockDeadlineMs, nowMs);
+  return isUsed || hasFailed ? { ...state, relockDeadlineMs: null } : state;
 }
 
-/** An arrival that needs no unlock, or may have none, uses up the armed one. */
-function disarmUnlock(
+/** Arriving at an unlocked car, or in the exclusion zone, consumes the armed unlock. */
+function disarmUnlock(state: ProximityState, input: ProximityInput) {
+  const { signal, car, exclusion, canSendCommand } = input;
+  if (signal !== "strong" || car === null || !canSendCommand) return state;
+  const isConsumed = !car.locked || exclusion === "inside";
+  return isConsumed ? { ...state, isUnlockArmed: false } : state;
+}
+
+function selectAction(
   state: ProximityState,
-  input: ProximityInput,
-): ProximityState {
-  const { signal, car, exclusion, isCommandPending } = input;
-  const hasArrived = signal === "strong" && car !== null && !isCommandPending;
-  return hasArrived && (!car.locked || exclusion === "inside")
-    ? { ...state, isUnlockArmed: false }
-    : state;
+  { nowMs, signal, car, exclusion, canSendCommand }: ProximityInput,
+): ProximityAction | null {
+  if (car === null || !canSendCommand || nowMs < state.cooldownEndMs)
+    return null;
+
+  if (car.locked) {
+    const hasArrived = state.isUnlockArmed && signal === "strong";
+    return hasArrived && exclusion === "outside" ? { type: "unlock" } : null;
+  }
+
+  const hasLeft = state.isFar && signal === "weak";
+  if (!hasLeft && !hasPassed(state.relockDeadlineMs, nowMs)) return null;
+  const blocker = getAutoLockBlocker(car);
+  return blocker ? { type: "reportBlocked", blocker } : { type: "lock" };
 }
 
-function startFarDelay(state: ProximityState, startMs: number): ProximityState {
+function recordAction(
+  state: ProximityState,
+  action: ProximityAction | null,
+  nowMs: number,
+): ProximityState {
+  switch (action?.type) {
+    case "unlock":
+      return {
+        ...startCooldown(state, nowMs),
+        isUnlockArmed: false,
+        relockDeadlineMs: nowMs + RELOCK_DELAY_MS,
+      };
+    case "lock":
+      return { ...startCooldown(state, nowMs), relockDeadlineMs: null };
+    default:
+      return state;
+  }
+}
+
+function startFarDelay(state: ProximityState, startMs: number) {
   if (state.isFar || state.farDeadlineMs !== null) return state;
   return { ...state, farDeadlineMs: startMs + FAR_DELAY_MS };
 }
 
-function startCooldown(state: ProximityState, nowMs: number): ProximityState {
+function startCooldown(state: ProximityState, nowMs: number) {
   return { ...state, cooldownEndMs: nowMs + COOLDOWN_MS };
+}
+
+/** Whoever unlocks the car while the phone is far gets time to open a door. */
+function startCooldownIfFar(state: ProximityState, nowMs: number) {
+  return state.isFar ? startCooldown(state, nowMs) : state;
 }
 
 function hasPassed(deadlineMs: number | null, nowMs: number): boolean {
