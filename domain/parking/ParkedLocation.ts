@@ -2,7 +2,7 @@ import { getDistance } from "geolib";
 import type { LocationFix } from "@/domain/ports/LocationProvider";
 
 export const MAX_ACCURACY_M = 50;
-/** Within this distance, a fix taken at link drop is where the owner walked to, not a new parking place. */
+/** Within this distance, a fix taken at link drop is where the owner walked to, not a new parked position. */
 const LINK_RANGE_M = 150;
 
 export type ParkingTrigger = "engineOff" | "linkDrop";
@@ -38,10 +38,10 @@ export function applyParkingFix(
   const isUnmoved = !saved.mayHaveMoved && distanceM <= LINK_RANGE_M;
   if (isUnmoved && saved.trigger === "engineOff") return saved;
 
-  // A note written underground, after the engine stopped but before any fix, describes the new place.
-  const isNoteForNewPlace = saved.mayHaveMoved && !saved.isNoteOutdated;
-  const isSamePlace = isUnmoved || distanceM <= MAX_ACCURACY_M;
-  return isSamePlace || isNoteForNewPlace
+  // A note written underground, after the engine stopped but before any fix, describes the new position.
+  const isNoteForNewPosition = saved.mayHaveMoved && !saved.isNoteOutdated;
+  const isSamePosition = isUnmoved || distanceM <= MAX_ACCURACY_M;
+  return isSamePosition || isNoteForNewPosition
     ? { ...location, note: saved.note }
     : location;
 }

@@ -75,8 +75,11 @@ export class ParkingTracker {
     });
   }
 
-  private requestFix(fixRequest: FixRequest): void {
-    this.store.setState({ fixRequest });
+  /** A pending request keeps its trigger, so the first fix after the engine stops is the `engineOff` one. */
+  private requestFix(request: FixRequest): void {
+    this.store.setState(({ fixRequest }) => ({
+      fixRequest: fixRequest ?? request,
+    }));
     this.timer.scheduleTask(FIX_TIMEOUT_MS, () => this.endRequest());
     this.unsubscribe ??= this.dependencies.location.watchPositionInBackground(
       (fix) => this.handleFix(fix),
