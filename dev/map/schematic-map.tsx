@@ -41,24 +41,16 @@ export function SchematicMap({
   const panGesture = Gesture.Pan()
     .runOnJS(true)
     .onStart(onGesture)
-    .onChange(panCamera);
-
-  function panCamera({
-    changeX,
-    changeY,
-  }: {
-    changeX: number;
-    changeY: number;
-  }): void {
-    setCamera(
-      (previous) =>
-        previous && {
-          ...previous,
-          x: previous.x + changeX,
-          y: previous.y + changeY,
-        },
+    .onChange(({ changeX, changeY }) =>
+      setCamera(
+        (previous) =>
+          previous && {
+            ...previous,
+            x: previous.x + changeX,
+            y: previous.y + changeY,
+          },
+      ),
     );
-  }
 
   return (
     <GestureDetector gesture={panGesture}>
