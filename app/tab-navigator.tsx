@@ -3,6 +3,7 @@ import { TabBar } from "@/app/tab-bar";
 import { AlertsScreen } from "@/screens/alerts-screen";
 import { GarageScreen } from "@/screens/garage-screen";
 import { HomeScreen } from "@/screens/home-screen";
+import { useAlertNotifications } from "@/screens/hooks/useAlertNotifications";
 import { LocateScreen } from "@/screens/locate-screen";
 import type { TabParamList } from "@/screens/routes";
 import { StatusScreen } from "@/screens/status-screen";
@@ -10,6 +11,8 @@ import { StatusScreen } from "@/screens/status-screen";
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useAlertNotifications();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

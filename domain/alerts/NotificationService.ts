@@ -5,8 +5,13 @@ import type { AlertService } from "@/domain/alerts/AlertService";
 import type { AppLifecycle } from "@/domain/ports/AppLifecycle";
 import type { Clock } from "@/domain/ports/Clock";
 import type { CrashReporter } from "@/domain/ports/CrashReporter";
-import type { AlertNotification, Notifier } from "@/domain/ports/Notifier";
+import type {
+  AlertNotification,
+  AlertReference,
+  Notifier,
+} from "@/domain/ports/Notifier";
 import type { SettingsService } from "@/domain/settings/SettingsService";
+import type { VehicleService } from "@/domain/vehicles/VehicleService";
 
 const UNAUTHORISED_NOTIFICATION_INTERVAL_MS = MINUTE_MS;
 
@@ -17,6 +22,7 @@ interface Dependencies {
   lifecycle: AppLifecycle;
   notifier: Notifier;
   settings: SettingsService;
+  vehicles: VehicleService;
   formatNotification(alert: Alert): AlertNotification;
 }
 
@@ -24,11 +30,17 @@ interface Dependencies {
 export class NotificationService {
   readonly events = createNanoEvents<{
     bannerRequested(alert: Alert, notification: AlertNotification): void;
+    notificationTapped(): void;
   }>();
+  private pendingTap: { alert: AlertReference; at: number } | null = null;
   private nextUnauthorisedNotificationMs = -Infinity;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { alerts, settings } = dependencies;
+    const { alerts, clock, notifier, settings } = dependencies;
+    notifier.onNotificationTap((alert) => {
+      this.pendingTap = { alert, at: clock.getWallTimeMs() };
+      this.events.emit("notificationTapped");
+    });
     alerts.events.on("alertRaised", (alert, wasScheduled) =>
       this.runWithSettings(() => this.announceAlert(alert, wasScheduled)),
     );
@@ -40,6 +52,18 @@ export class NotificationService {
       for (const alert of alerts.getScheduledAlerts())
         this.updateSchedule(alert);
     });
+  }
+
+  /** Returns the alert of the last tapped notification once. A tap can precede the first screen. */
+  takeTappedAlert(): AlertReference | null {
+    const tap = this.pendingTap;
+    this.pendingTap = null;
+    if (tap === null) return null;
+    // A tap made with an empty garage must not redirect the owner after the next pairing.
+    const hadVehicle = this.dependencies.vehicles
+      .getVehicles()
+      .some(({ createdAt }) => createdAt <= tap.at);
+    return hadVehicle ? tap.alert : null;
   }
 
   private async announceAlert(

@@ -2,9 +2,10 @@ import { HOUR_MS } from "@/core/durations";
 import type { Clock } from "@/domain/ports/Clock";
 import type { ReadingRepository } from "@/domain/ports/Repositories";
 import {
+  READING_KINDS,
   READING_RETENTION_MS,
-  type ReadingKind,
-  type ReadingPoint,
+  type ReadingSeries,
+  SERIES_DURATION_MS,
 } from "@/domain/readings/Reading";
 import type { StorageMonitor } from "@/domain/storage/StorageMonitor";
 
@@ -20,17 +21,18 @@ interface Dependencies {
 export class ReadingHistory {
   constructor(private readonly dependencies: Dependencies) {}
 
-  listReadings(
-    vehicleId: string,
-    kind: ReadingKind,
-    fromAt: number,
-    toAt: number,
-  ): Promise<ReadingPoint[]> {
-    return this.dependencies.repository.listReadings(
-      vehicleId,
-      kind,
-      fromAt,
-      toAt,
+  /** The last 24 hours, as one series for each kind. */
+  listRecentSeries(vehicleId: string): Promise<ReadingSeries[]> {
+    const { clock, repository } = this.dependencies;
+    const toAt = clock.getWallTimeMs();
+    const fromAt = toAt - SERIES_DURATION_MS;
+    return Promise.all(
+      READING_KINDS.map(async (kind) => ({
+        kind,
+        fromAt,
+        toAt,
+        points: await repository.listReadings(vehicleId, kind, fromAt, toAt),
+      })),
     );
   }
 

@@ -6,6 +6,7 @@ import type { Clock } from "@/domain/ports/Clock";
 import type { VehicleStateRepository } from "@/domain/ports/Repositories";
 import {
   getReadingValue,
+  isBooleanReading,
   READING_INTERVAL_MS,
   READING_KINDS,
   type ReadingKind,
@@ -15,7 +16,7 @@ import type { VehicleService } from "@/domain/vehicles/VehicleService";
 import type { VehicleState } from "@/domain/vehicles/VehicleState";
 import type { VehicleStateService } from "@/domain/vehicles/VehicleStateService";
 
-const KINDS_STORED_ON_CHANGE = ["engineOn", "locked"] as const;
+const KINDS_STORED_ON_CHANGE = READING_KINDS.filter(isBooleanReading);
 const FIELDS_STORED_ON_CHANGE = [
   ...KINDS_STORED_ON_CHANGE,
   "doorsOpen",

@@ -1,1 +1,65 @@
-export const activity = { title: "Activity" } as const;
+export const activity = {
+  title: "Activity",
+  empty: {
+    title: "No activity yet",
+    body: "Lock, unlock or start your car and it will show here.",
+  },
+  pending: {
+    lock: "Locking",
+    unlock: "Unlocking",
+    start: "Starting",
+    stop: "Stopping",
+    climate: "Setting the climate",
+    lightsFlash: "Flashing the lights",
+  },
+  ok: {
+    lock: "Locked",
+    unlock: "Unlocked",
+    start: "Engine started",
+    stop: "Engine stopped",
+    climate: "Climate set",
+    lightsFlash: "Lights flashed",
+  },
+  readyMode: { start: "Ready mode on", stop: "Ready mode off" },
+  rejected: "{{command}} refused",
+  timeout: "{{command}} timed out",
+  commands: {
+    lock: "Lock",
+    unlock: "Unlock",
+    start: "Start",
+    stop: "Stop",
+    climate: "Climate",
+    lightsFlash: "Lights",
+  },
+  automaticCommands: { lock: "Auto-lock", unlock: "Auto-unlock" },
+  sources: {
+    manual: "By you",
+    lock: "As you walked away",
+    unlock: "As you walked up",
+  },
+  withResponseTime: "{{detail}} · {{seconds}} s",
+  timeoutReason: "Your car didn’t answer",
+  rejections: {
+    DOOR_OPEN: "A door was open",
+    NOT_PARKED: "Your car wasn’t in park",
+    ENGINE_OFF: "Your car was switched off",
+    BAD_ARGS: "That setting wasn’t accepted",
+    STALE: "Your car’s clock was out of step",
+    UNPAIRED: "This phone was no longer paired",
+    unknown: "Your car couldn’t do that",
+  },
+  /** Shared with the Alerts list. */
+  list: {
+    today: "Today",
+    yesterday: "Yesterday",
+    loadFailed: {
+      title: "Couldn’t load this list",
+      body: "Nothing has been lost. Try again.",
+    },
+    updateFailed: "Couldn’t update this list",
+    writeFailed: {
+      title: "Recent entries may be missing",
+      body: "Check that your phone has free space.",
+    },
+  },
+} as const;

@@ -1,1 +1,17 @@
-export const alerts = { title: "Alerts" } as const;
+export const alerts = {
+  title: "Alerts",
+  markAllRead: "Mark all read",
+  unread: "{{label}}, unread",
+  empty: {
+    title: "No alerts",
+    body: "If your car needs attention, you’ll see it here.",
+  },
+  notificationsOff: {
+    title: "Notifications are off",
+    body: "Alerts still appear in this list.",
+  },
+  vehicleDeleted: {
+    title: "That alert is gone",
+    body: "Its car is no longer in your garage.",
+  },
+} as const;
