@@ -17,7 +17,7 @@ export function StatusCards({ vehicle }: { vehicle: Vehicle }) {
   const { fuelType } = vehicle;
   const unit = useTemperatureUnit();
   const context = useMemo(() => ({ t, fuelType, unit }), [t, fuelType, unit]);
-  const status = useVehicleStatus(vehicle.id);
+  const status = useVehicleStatus();
   const now = useCurrentTime(status?.staleSince ? MINUTE_MS : null);
   const { seriesList, hasLoadFailed, loadSeries } = useReadingSeries(
     vehicle.id,
