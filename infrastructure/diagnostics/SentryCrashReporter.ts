@@ -1,4 +1,5 @@
 import type * as Sentry from "@sentry/react-native";
+import { SECOND_MS } from "@/core/durations";
 import type { AppInfo } from "@/domain/ports/AppInfo";
 import type { CrashReporter } from "@/domain/ports/CrashReporter";
 import {
@@ -26,6 +27,7 @@ export class SentryCrashReporter implements CrashReporter {
   private sentry: Promise<SentryLibrary> | null = null;
   /** Null without consent. */
   private getPrivateTexts: (() => string[]) | null = null;
+  private consentTimeMs = 0;
   /** Includes the texts of cars that have since been renamed or deleted. */
   private readonly privateTexts = new Set<string>();
 
@@ -35,6 +37,7 @@ export class SentryCrashReporter implements CrashReporter {
     const { dsn } = this.options;
     if (!dsn) return;
     this.getPrivateTexts = getPrivateTexts;
+    this.consentTimeMs = Date.now();
     this.sentry ??= this.initialiseSentry(dsn);
   }
 
@@ -67,11 +70,19 @@ export class SentryCrashReporter implements CrashReporter {
       // Sessions and client reports bypass `beforeSend` too.
       enableAutoSessionTracking: false,
       sendClientReports: false,
-      beforeSend: (event) => this.scrubOrDrop(event, scrubEvent),
+      beforeSend: (event) =>
+        this.predatesConsent(event)
+          ? null
+          : this.scrubOrDrop(event, scrubEvent),
       beforeBreadcrumb: (breadcrumb) =>
         this.scrubOrDrop(breadcrumb, scrubBreadcrumb),
     });
     return sentry;
+  }
+
+  /** The SDK processes events asynchronously, so consent can be given after the capture. */
+  private predatesConsent({ timestamp = 0 }: Sentry.ErrorEvent): boolean {
+    return timestamp < this.consentTimeMs / SECOND_MS;
   }
 
   private scrubOrDrop<Item>(

@@ -1,5 +1,6 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { describe, expect, it, vi } from "vitest";
+import { SECOND_MS } from "@/core/durations";
 import { SentryCrashReporter } from "@/infrastructure/diagnostics/SentryCrashReporter";
 
 const getPrivateTexts = () => ["Blue hatch"];
@@ -22,8 +23,9 @@ class FakeSentry {
     if (result) this.breadcrumbs.push(result);
   }
 
-  captureException(error: Error) {
+  captureException(error: Error, captureTimeMs = Date.now()) {
     const result = this.options.beforeSend({
+      timestamp: captureTimeMs / SECOND_MS,
       message: error.message,
       breadcrumbs: this.breadcrumbs,
     });
@@ -91,6 +93,17 @@ describe("SentryCrashReporter", () => {
 
     reporter.stopReporting();
     sentry.captureException(new Error("unhandled"));
+
+    expect(sentry.sentEvents).toEqual([]);
+  });
+
+  it("drops an event captured while stopped but processed after a restart", async () => {
+    const { reporter, sentry } = await createStartedFixture();
+    reporter.stopReporting();
+    const captureTimeMs = Date.now() - 1;
+
+    reporter.startReporting(getPrivateTexts);
+    sentry.captureException(new Error("unhandled"), captureTimeMs);
 
     expect(sentry.sentEvents).toEqual([]);
   });
