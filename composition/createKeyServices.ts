@@ -32,7 +32,7 @@ export function createKeyServices(
     link,
     settingsStorage,
   } = adapters;
-  const storage = new StorageMonitor(crashReporter);
+  const storage = new StorageMonitor(clock, crashReporter);
   const settings = new SettingsService(settingsStorage);
   const bluetooth = new BluetoothMonitor(link, lifecycle);
   const permissions = new PermissionService({ ...adapters, bluetooth });

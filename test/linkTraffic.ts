@@ -4,6 +4,8 @@ import {
   type PhoneMessage,
   parsePhoneMessage,
 } from "@/dev/module/parsePhoneMessage";
+import type { SimulatedModule } from "@/dev/module/SimulatedModule";
+import type { CryptoProvider } from "@/domain/ports/CryptoProvider";
 import { decryptFrame, isFrame } from "@/domain/protocol/frames";
 import type { TestEnvironment } from "@/test/createTestEnvironment";
 
@@ -20,15 +22,23 @@ export function interceptFrames(
   );
 }
 
-/** Returns a live list of the messages that the phone writes to `simulatedModule`, decrypted. */
+/** Returns null unless `frame` is a phone message under the module's current key. */
+export function decryptRequest(
+  crypto: CryptoProvider,
+  simulatedModule: SimulatedModule,
+  frame: Uint8Array,
+): PhoneMessage | null {
+  const { key } = simulatedModule.store.getState();
+  const plaintext = key && decryptFrame(crypto, decodeBase64(key), frame);
+  return plaintext ? parsePhoneMessage(plaintext) : null;
+}
+
+/** Returns a live list of the messages that the phone writes to `simulatedModule`. */
 export function recordRequests(environment: TestEnvironment): PhoneMessage[] {
   const { crypto, simulatedModule } = environment;
   const requests: PhoneMessage[] = [];
   interceptFrames(environment, "toModule", (packet) => {
-    const { key } = simulatedModule.store.getState();
-    const plaintext =
-      key && decryptFrame(crypto, decodeBase64(key), packet.value);
-    const request = plaintext && parsePhoneMessage(plaintext);
+    const request = decryptRequest(crypto, simulatedModule, packet.value);
     if (request) requests.push(request);
     return [packet];
   });

@@ -21,12 +21,12 @@ export class Database implements DatabaseLifecycle {
   ) {}
 
   async openDatabase(): Promise<void> {
-    await this.closeConnection();
-    this.connection = await this.driver.openConnection();
-    await this.connection.execAsync(
-      "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON",
-    );
-    await this.applyMigrations(this.connection);
+    try {
+      await this.openConnection("NORMAL");
+    } catch {
+      // On a full disk SQLite cannot create WAL's `-shm` file, and exclusive locking needs none.
+      await this.openConnection("EXCLUSIVE");
+    }
   }
 
   async deleteDatabase(): Promise<void> {
@@ -62,6 +62,19 @@ export class Database implements DatabaseLifecycle {
       () => this.runInTransaction(runStatements),
       { priority: isUrgent ? 1 : 0 },
     );
+  }
+
+  private async openConnection(
+    lockingMode: "NORMAL" | "EXCLUSIVE",
+  ): Promise<void> {
+    await this.closeConnection();
+    this.connection = await this.driver.openConnection();
+    await this.connection.execAsync(`
+      PRAGMA locking_mode = ${lockingMode};
+      PRAGMA journal_mode = WAL;
+      PRAGMA synchronous = FULL;
+      PRAGMA foreign_keys = ON`);
+    await this.applyMigrations(this.connection);
   }
 
   private async applyMigrations(connection: SqlConnection): Promise<void> {
