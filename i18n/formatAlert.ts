@@ -38,10 +38,7 @@ export function formatAlert(
     case "highCabinTemp":
       return {
         title: t("alertTexts.highCabinTemp.title"),
-        detail: t("alertTexts.highCabinTemp.detail", {
-          value: formatTemperature(value, unit),
-          limit: formatTemperatureLimit(threshold, unit),
-        }),
+        detail: formatTemperatureDetail(t, value, threshold, unit),
       };
     case "doorOpenWhileLocked":
       return {
@@ -78,6 +75,20 @@ export function formatAlert(
         ),
       };
   }
+}
+
+function formatTemperatureDetail(
+  t: TFunction,
+  tempC: number,
+  limitC: number,
+  unit: TemperatureUnit,
+): string {
+  const value = formatTemperature(tempC, unit);
+  const limit = formatTemperatureLimit(limitC, unit);
+  // Whole degrees Fahrenheit can round a value down to its limit.
+  return value === limit
+    ? t("alertTexts.highCabinTemp.justAbove", { value })
+    : t("alertTexts.highCabinTemp.detail", { value, limit });
 }
 
 export function formatAlertNotification(

@@ -7,7 +7,7 @@ import {
   type Segment,
   splitAtGaps,
 } from "@/components/charts/chart-series-view";
-import { roundToTenth } from "@/core/math";
+import { computeMean, roundToTenth } from "@/core/math";
 import {
   isBooleanReading,
   type ReadingKind,
@@ -112,10 +112,13 @@ function createValueScale(
 type Gap = [start: ReadingPoint, end: ReadingPoint];
 
 /** Level lines from the edges of the time window to the first and last reading. */
-function findOuterGaps({ points, fromAt, toAt }: ReadingSeries): Gap[] {
-  const first = points[0];
-  const last = points.at(-1);
-  if (!first || !last) return [];
+function findOuterGaps({ kind, points, fromAt, toAt }: ReadingSeries): Gap[] {
+  // With no readings, the whole window is one gap through the middle of the axis.
+  const first = points[0] ?? {
+    at: toAt,
+    value: computeMean(MIN_VALUE_RANGES[kind]),
+  };
+  const last = points.at(-1) ?? first;
   return [
     [{ ...first, at: fromAt }, first],
     [last, { ...last, at: toAt }],

@@ -24,13 +24,14 @@ export class AlertHistory {
   readonly events = createNanoEvents<{ changed(): void }>();
 
   constructor(private readonly dependencies: Dependencies) {
-    const { alerts, repository, storage } = dependencies;
+    const { alerts, storage } = dependencies;
     alerts.events.on(
       "alertRaised",
-      (alert) =>
-        void storage.trackWrite(
-          this.publishChange(repository.saveAlert(alert)),
-        ),
+      (alert) => void storage.trackWrite(this.saveAlert(alert)),
+    );
+    alerts.events.on(
+      "alertsDeleted",
+      () => void storage.trackWrite(this.publishChange()),
     );
   }
 
@@ -45,18 +46,22 @@ export class AlertHistory {
     return this.dependencies.repository.listAlerts(cursor);
   }
 
-  markAlertRead(alertId: string): Promise<void> {
-    return this.publishChange(
-      this.dependencies.repository.markAlertRead(alertId),
-    );
+  async markAlertRead(alertId: string): Promise<void> {
+    await this.dependencies.repository.markAlertRead(alertId);
+    await this.publishChange();
   }
 
-  markAllAlertsRead(): Promise<void> {
-    return this.publishChange(this.dependencies.repository.markAllAlertsRead());
+  async markAllAlertsRead(): Promise<void> {
+    await this.dependencies.repository.markAllAlertsRead();
+    await this.publishChange();
   }
 
-  private async publishChange(write: Promise<void>): Promise<void> {
-    await write;
+  private async saveAlert(alert: Alert): Promise<void> {
+    await this.dependencies.repository.saveAlert(alert);
+    await this.publishChange();
+  }
+
+  private async publishChange(): Promise<void> {
     await this.loadUnreadCount();
     this.events.emit("changed");
   }

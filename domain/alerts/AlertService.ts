@@ -13,6 +13,8 @@ interface AlertEvents {
   alertRaised(alert: Alert, wasScheduled: boolean): void;
   alertScheduled(alert: Alert): void;
   alertCancelled(alert: Alert): void;
+  /** A vehicle has been deleted, and its stored alerts with it. */
+  alertsDeleted(): void;
 }
 
 interface Dependencies {
@@ -32,19 +34,22 @@ export class AlertService {
 
   constructor(private readonly dependencies: Dependencies) {
     const { alertRules, connection, vehicles } = dependencies;
-    connection.events.on("connected", (vehicleId) =>
-      this.cancelAlerts((alert) => alert.vehicleId === vehicleId),
-    );
+    connection.events.on("connected", (vehicleId) => {
+      this.raiseOverdueAlerts();
+      this.cancelAlerts((alert) => alert.vehicleId === vehicleId);
+    });
     alertRules.store.subscribe(() =>
       this.cancelAlerts(
         ({ vehicleId, kind }) => !alertRules.getRule(vehicleId, kind).enabled,
       ),
     );
-    vehicles.store.subscribe(() =>
+    vehicles.store.subscribe((current, previous) => {
+      if (current.vehicles.length >= previous.vehicles.length) return;
       this.cancelAlerts(
         ({ vehicleId }) => vehicles.getVehicle(vehicleId) === null,
-      ),
-    );
+      );
+      this.events.emit("alertsDeleted");
+    });
   }
 
   /** Resumes the alerts that an earlier process scheduled. */
@@ -90,12 +95,24 @@ export class AlertService {
     const { clock } = this.dependencies;
     const cancelTask = clock.scheduleTask(
       Math.max(alert.at - clock.getWallTimeMs(), 0),
-      () => {
-        this.scheduledAlerts.delete(alert);
-        this.publishAlert(alert, true);
-      },
+      () => this.raiseScheduledAlert(alert),
     );
     this.scheduledAlerts.set(alert, cancelTask);
+  }
+
+  /** With timers suspended, a reconnection can precede the task of an alert that the OS has delivered. */
+  private raiseOverdueAlerts(): void {
+    const now = this.dependencies.clock.getWallTimeMs();
+    for (const [alert, cancelTask] of this.scheduledAlerts) {
+      if (alert.at > now) continue;
+      cancelTask();
+      this.raiseScheduledAlert(alert);
+    }
+  }
+
+  private raiseScheduledAlert(alert: Alert): void {
+    this.scheduledAlerts.delete(alert);
+    this.publishAlert(alert, true);
   }
 
   private publishAlert(alert: Alert, wasScheduled: boolean): void {

@@ -1,5 +1,5 @@
 import { createNanoEvents } from "nanoevents";
-import { MINUTE_MS } from "@/core/durations";
+import { MINUTE_MS, SECOND_MS } from "@/core/durations";
 import type { Alert } from "@/domain/alerts/Alert";
 import type { AlertService } from "@/domain/alerts/AlertService";
 import type { AppLifecycle } from "@/domain/ports/AppLifecycle";
@@ -14,6 +14,8 @@ import type { SettingsService } from "@/domain/settings/SettingsService";
 import type { VehicleService } from "@/domain/vehicles/VehicleService";
 
 const UNAUTHORISED_NOTIFICATION_INTERVAL_MS = MINUTE_MS;
+/** A task that runs later than this was held up by a suspension or a restart. */
+const MAX_TIMER_DELAY_MS = 2 * SECOND_MS;
 
 interface Dependencies {
   alerts: AlertService;
@@ -42,7 +44,11 @@ export class NotificationService {
       this.events.emit("notificationTapped");
     });
     alerts.events.on("alertRaised", (alert, wasScheduled) =>
-      this.runWithSettings(() => this.announceAlert(alert, wasScheduled)),
+      this.runWithSettings(() =>
+        wasScheduled
+          ? this.announceScheduledAlert(alert)
+          : this.announceAlert(alert),
+      ),
     );
     alerts.events.on("alertScheduled", (alert) => this.updateSchedule(alert));
     alerts.events.on("alertCancelled", (alert) => this.updateSchedule(alert));
@@ -66,10 +72,7 @@ export class NotificationService {
     return hadVehicle ? tap.alert : null;
   }
 
-  private async announceAlert(
-    alert: Alert,
-    wasScheduled: boolean,
-  ): Promise<void> {
+  private async announceAlert(alert: Alert): Promise<void> {
     const { clock, formatNotification, lifecycle, notifier } =
       this.dependencies;
     if (!this.isEnabled()) return;
@@ -82,7 +85,18 @@ export class NotificationService {
     const notification = formatNotification(alert);
     if (lifecycle.isForeground())
       this.events.emit("bannerRequested", alert, notification);
-    else if (!wasScheduled) await notifier.notify(notification);
+    else await notifier.notify(notification);
+  }
+
+  /** The OS announces a scheduled alert, unless the app is in the foreground when it falls due. */
+  private async announceScheduledAlert(alert: Alert): Promise<void> {
+    const { clock, formatNotification, lifecycle, notifier } =
+      this.dependencies;
+    const wasSuspended = clock.getWallTimeMs() - alert.at > MAX_TIMER_DELAY_MS;
+    if (!this.isEnabled() || !lifecycle.isForeground() || wasSuspended) return;
+    this.events.emit("bannerRequested", alert, formatNotification(alert));
+    // Android's alarm can fire minutes late, after the owner has left the app.
+    await notifier.cancelNotification(alert.id);
   }
 
   /** The OS holds a notification for as long as `alert` is scheduled and notifications are on. */

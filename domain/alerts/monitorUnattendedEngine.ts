@@ -38,26 +38,7 @@ export function monitorUnattendedEngine({
     return (nowMs - (startTimesMs.get(vehicleId) ?? nowMs)) / MINUTE_MS;
   }
 
-  vehicleStates.events.on("frameApplied", ({ vehicleId, engineOn }) => {
-    if (!engineOn) {
-      startTimesMs.delete(vehicleId);
-      alertRules.setFired(vehicleId, KIND, false);
-      return;
-    }
-    if (!startTimesMs.has(vehicleId)) restartCount(vehicleId);
-    const minutes = getUnattendedMinutes(vehicleId);
-    if (minutes >= alertRules.getThreshold(vehicleId, KIND)) {
-      alerts.raiseAlert({ vehicleId, kind: KIND, value: Math.floor(minutes) });
-    }
-  });
-
-  signal.events.on("phoneNear", (vehicleId) => {
-    if (startTimesMs.has(vehicleId)) restartCount(vehicleId);
-    alertRules.setFired(vehicleId, KIND, false);
-  });
-
-  connection.events.on("disconnected", (vehicleId, isReleased) => {
-    if (isReleased || !startTimesMs.has(vehicleId)) return;
+  function scheduleAlert(vehicleId: string): void {
     const limitMinutes = alertRules.getThreshold(vehicleId, KIND);
     const remainingMinutes = Math.max(
       limitMinutes - getUnattendedMinutes(vehicleId),
@@ -67,5 +48,56 @@ export function monitorUnattendedEngine({
       { vehicleId, kind: KIND, value: limitMinutes },
       remainingMinutes * MINUTE_MS,
     );
+  }
+
+  vehicleStates.events.on("frameApplied", (state, previous) => {
+    const { vehicleId, engineOn } = state;
+    if (!engineOn) {
+      startTimesMs.delete(vehicleId);
+      alertRules.setFired(vehicleId, KIND, false);
+      return;
+    }
+    if (!startTimesMs.has(vehicleId)) restartCount(vehicleId);
+    const minutes = getUnattendedMinutes(vehicleId);
+    if (minutes < alertRules.getThreshold(vehicleId, KIND)) return;
+    // A count that expired before this connection belongs to an earlier departure.
+    if (previous === null) restartCount(vehicleId);
+    else
+      alerts.raiseAlert({ vehicleId, kind: KIND, value: Math.floor(minutes) });
+  });
+
+  signal.events.on("phoneNear", (vehicleId) => {
+    if (startTimesMs.has(vehicleId)) restartCount(vehicleId);
+    alertRules.setFired(vehicleId, KIND, false);
+  });
+
+  connection.events.on("disconnected", (vehicleId, isReleased) => {
+    if (!isReleased && startTimesMs.has(vehicleId)) scheduleAlert(vehicleId);
+  });
+
+  // After an app restart, the scheduled alert is the only record of the count.
+  alerts.events.on("alertCancelled", ({ vehicleId, kind, at, threshold }) => {
+    if (kind !== KIND || threshold === null || startTimesMs.has(vehicleId))
+      return;
+    const unattendedMs = threshold * MINUTE_MS - (at - clock.getWallTimeMs());
+    startTimesMs.set(vehicleId, clock.getMonotonicTimeMs() - unattendedMs);
+  });
+
+  // A limit that is edited out of range moves the scheduled alert.
+  alertRules.store.subscribe(() => {
+    for (const {
+      id,
+      vehicleId,
+      kind,
+      threshold,
+    } of alerts.getScheduledAlerts()) {
+      if (
+        kind !== KIND ||
+        threshold === alertRules.getThreshold(vehicleId, KIND)
+      )
+        continue;
+      alerts.cancelAlerts((alert) => alert.id === id);
+      scheduleAlert(vehicleId);
+    }
   });
 }

@@ -9,7 +9,7 @@ import {
 } from "@/domain/readings/Reading";
 import type { StorageMonitor } from "@/domain/storage/StorageMonitor";
 
-export const PRUNE_INTERVAL_MS = HOUR_MS;
+const PRUNE_INTERVAL_MS = HOUR_MS;
 
 interface Dependencies {
   clock: Clock;

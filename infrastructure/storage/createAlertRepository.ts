@@ -1,5 +1,5 @@
 import type { Alert } from "@/domain/alerts/Alert";
-import type { AlertRepository } from "@/domain/ports/Repositories";
+import type { AlertRepository, PageCursor } from "@/domain/ports/Repositories";
 import type { Database } from "@/infrastructure/storage/Database";
 import {
   createPage,
@@ -41,15 +41,11 @@ export function createAlertRepository(database: Database): AlertRepository {
 
     async listAlerts(cursor) {
       const { at, rowId } = cursor ?? FIRST_PAGE_CURSOR;
-      const rows = await database.queryRows<Row<Alert> & { rowId: number }>(sql`
+      const rows = await database.queryRows<Row<Alert> & PageCursor>(sql`
         SELECT rowid AS rowId, * FROM alerts
         WHERE isScheduled = 0 AND (at, rowid) < (${at}, ${rowId})
         ORDER BY at DESC, rowid DESC LIMIT ${PAGE_SIZE}`);
-      const lastRow = rows.at(-1);
-      return createPage(
-        rows.map(parseAlertRow),
-        lastRow && { at: lastRow.at, rowId: lastRow.rowId },
-      );
+      return createPage(rows, parseAlertRow);
     },
 
     async countUnreadAlerts(maxCount) {

@@ -1,5 +1,8 @@
 import type { CommandLogEntry } from "@/domain/commands/Command";
-import type { CommandLogRepository } from "@/domain/ports/Repositories";
+import type {
+  CommandLogRepository,
+  PageCursor,
+} from "@/domain/ports/Repositories";
 import type { Database } from "@/infrastructure/storage/Database";
 import {
   createPage,
@@ -31,18 +34,11 @@ export function createCommandLogRepository(
 
     async listEntries(vehicleId, cursor) {
       const { at, rowId } = cursor ?? FIRST_PAGE_CURSOR;
-      const rows = await database.queryRows<
-        CommandLogEntry & { rowId: number }
-      >(sql`
-        SELECT rowid AS rowId, * FROM commandLog
+      const rows = await database.queryRows<CommandLogEntry & PageCursor>(sql`
+        SELECT sentAt AS at, rowid AS rowId, * FROM commandLog
         WHERE vehicleId = ${vehicleId} AND (sentAt, rowid) < (${at}, ${rowId})
         ORDER BY sentAt DESC, rowid DESC LIMIT ${PAGE_SIZE}`);
-      const lastRow = rows.at(-1);
-      const entries = rows.map(({ rowId: _, ...entry }) => entry);
-      return createPage(
-        entries,
-        lastRow && { at: lastRow.sentAt, rowId: lastRow.rowId },
-      );
+      return createPage(rows, ({ at: _at, rowId: _rowId, ...entry }) => entry);
     },
   };
 }

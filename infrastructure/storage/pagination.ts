@@ -8,12 +8,14 @@ export const FIRST_PAGE_CURSOR: PageCursor = {
   rowId: 0,
 };
 
-export function createPage<Item>(
-  items: Item[],
-  lastCursor: PageCursor | undefined,
+/** `rows` is the result of a query with `LIMIT PAGE_SIZE` that also selects the cursor's columns. */
+export function createPage<Row extends PageCursor, Item>(
+  rows: Row[],
+  parseRow: (row: Row) => Item,
 ): Page<Item> {
+  const lastRow = rows[PAGE_SIZE - 1];
   return {
-    items,
-    nextCursor: items.length === PAGE_SIZE && lastCursor ? lastCursor : null,
+    items: rows.map(parseRow),
+    nextCursor: lastRow ? { at: lastRow.at, rowId: lastRow.rowId } : null,
   };
 }

@@ -6,6 +6,7 @@ export const alertTexts = {
   highCabinTemp: {
     title: "Interior is hot",
     detail: "{{value}}, above your {{limit}} limit",
+    justAbove: "{{value}}, just above your limit",
   },
   doorOpenWhileLocked: {
     title: "Door open while locked",
