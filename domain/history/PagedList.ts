@@ -39,9 +39,12 @@ export class PagedList<Item> {
     });
   }
 
-  loadNextPage(): Promise<void> {
-    this.requestedPageCount = this.store.getState().pages.length + 1;
-    return this.mutex.runExclusive(() =>
+  /** Publishes nothing after the last page: a list view reports its end again on each update. */
+  async loadNextPage(): Promise<void> {
+    const { pages } = this.store.getState();
+    if (!pages.at(-1)?.nextCursor) return;
+    this.requestedPageCount = pages.length + 1;
+    await this.mutex.runExclusive(() =>
       this.loadPagesAfter(this.store.getState().pages),
     );
   }

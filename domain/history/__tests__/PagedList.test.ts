@@ -46,6 +46,17 @@ describe("PagedList", () => {
     expect(loadPage).toHaveBeenCalledTimes(2);
   });
 
+  it("publishes no update for a request after the last page", async () => {
+    const { list } = await createList();
+    await list.loadNextPage();
+    await list.loadNextPage();
+    const finalState = list.store.getState();
+
+    await list.loadNextPage();
+
+    expect(list.store.getState()).toBe(finalState);
+  });
+
   it("replaces all loaded pages in one update", async () => {
     const { getItems, list, rowIds } = await createList();
     await list.loadNextPage();
