@@ -82,12 +82,6 @@ export function getParkedLocation({
   return services.parking.getLocation(vehicleId);
 }
 
-export function failParkedLocationWrites({ sqlDriver }: TestApp): void {
-  sqlDriver.onStatement = (sql) => {
-    if (sql.includes("INTO parkedLocations")) throw new Error("disk is full");
-  };
-}
-
 /** A connected app whose car has stopped its engine at `CAR_POSITION`. */
 export async function createParkedApp(
   ...parameters: Parameters<typeof createConnectedApp>

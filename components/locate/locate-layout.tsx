@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { CarMapProps } from "@/components/locate/car-map";
@@ -19,6 +20,10 @@ interface LocateLayoutProps {
 /** Also keeps the insets smaller than the map, which could not otherwise fit its markers. */
 const MIN_VIEWPORT_HEIGHT = 96;
 
+// The map fades at both ends, so that its labels do not clutter the header and the cards.
+const CLEAR_BACKGROUND = `${Colors.background}00`;
+const TRANSLUCENT_BACKGROUND = `${Colors.background}B3`;
+
 export function LocateLayout({
   renderMap,
   isMapVisible,
@@ -39,6 +44,15 @@ export function LocateLayout({
       >
         {renderMap({ topInset, bottomInset })}
       </View>
+      <LinearGradient
+        colors={[TRANSLUCENT_BACKGROUND, CLEAR_BACKGROUND]}
+        style={[styles.fade, { top: 0, height: topInset + Spacing.xxl }]}
+      />
+      <LinearGradient
+        colors={[CLEAR_BACKGROUND, Colors.background]}
+        locations={[0, 0.25]}
+        style={[styles.fade, { bottom: 0, height: bottomInset }]}
+      />
       {!isMapVisible && (
         <View style={[StyleSheet.absoluteFill, styles.cover]} />
       )}
@@ -66,6 +80,7 @@ export function LocateLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: Colors.background },
+  fade: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   cover: { backgroundColor: Colors.background },
   header: { paddingHorizontal: Spacing.gutter },
   viewport: {

@@ -1,11 +1,11 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
+import { noteSchema } from "@/domain/parking/noteSchema";
 import {
   applyParkingFix,
   type ParkedLocation,
   type ParkingTrigger,
 } from "@/domain/parking/ParkedLocation";
-import { isNoteTooLong, MAX_NOTE_LENGTH } from "@/domain/parking/parkingNote";
 import type { LocationFix } from "@/domain/ports/LocationProvider";
 import type { ParkedLocationRepository } from "@/domain/ports/Repositories";
 import type { StorageMonitor } from "@/domain/storage/StorageMonitor";
@@ -47,13 +47,12 @@ export class ParkedLocationService {
     this.recordLocation({ ...saved, mayHaveMoved: true, isNoteOutdated: true });
   }
 
-  /** Trims `note`. Rejects, and changes nothing, if it is too long or cannot be saved. */
-  async saveNote(vehicleId: string, note: string): Promise<void> {
-    if (isNoteTooLong(note))
-      throw new RangeError(`note exceeds MAX_NOTE_LENGTH (${MAX_NOTE_LENGTH})`);
+  /** Trims `text`. Rejects, and changes nothing, if it is too long or cannot be saved. */
+  async saveNote(vehicleId: string, text: string): Promise<void> {
+    const { note } = noteSchema.validateSync({ note: text });
     const getLocationWithNote = () => ({
       ...this.requireLocation(vehicleId),
-      note: note.trim(),
+      note,
       isNoteOutdated: false,
     });
     await this.mutex.runExclusive(async () => {

@@ -1,33 +1,29 @@
 import { useTranslation } from "react-i18next";
 import { NoteButton } from "@/components/locate/note-button";
-import { ConfirmSheet, TextField } from "@/design-system";
+import { FormSheet } from "@/components/settings/form-sheet";
+import { useServices } from "@/composition/ServicesProvider";
+import { TextField } from "@/design-system";
+import { MAX_NOTE_LENGTH, noteSchema } from "@/domain/parking/noteSchema";
 import type { ParkedLocation } from "@/domain/parking/ParkedLocation";
-import { isNoteTooLong, MAX_NOTE_LENGTH } from "@/domain/parking/parkingNote";
-import { useNoteEditor } from "@/screens/hooks/useNoteEditor";
+import { useSheetForm } from "@/screens/hooks/useSheetForm";
 
-/** Edits in a sheet, which stays above the keyboard. */
 export function NoteEditor({ location }: { location: ParkedLocation }) {
   const { t } = useTranslation();
-  const editor = useNoteEditor(location);
-  const { status, draft } = editor;
-
-  function getError(): string | undefined {
-    if (isNoteTooLong(draft))
-      return t("locate.note.tooLong", { maxLength: MAX_NOTE_LENGTH });
-    return status === "saveFailed" ? t("locate.note.saveFailed") : undefined;
-  }
+  const { parking } = useServices();
+  const { form, isOpen, openSheet, closeSheet } = useSheetForm({
+    savedValues: { note: location.note },
+    validationSchema: noteSchema,
+    saveValues: ({ note }) => parking.saveNote(location.vehicleId, note),
+  });
 
   return (
     <>
-      <NoteButton note={location.note} onPress={editor.openEditor} />
-      <ConfirmSheet
-        visible={status !== "closed" && status !== "confirmingDiscard"}
+      <NoteButton note={location.note} onPress={openSheet} />
+      <FormSheet
+        visible={isOpen}
         title={t("locate.note.title")}
-        confirmLabel={t("common.save")}
-        cancelLabel={t("common.cancel")}
-        pending={status === "saving"}
-        onConfirm={editor.saveDraft}
-        onCancel={editor.requestClose}
+        form={form}
+        onClose={closeSheet}
       >
         <TextField
           autoFocus
@@ -36,23 +32,16 @@ export function NoteEditor({ location }: { location: ParkedLocation }) {
           icon="pencil-outline"
           label={t("locate.note.label")}
           placeholder={t("locate.note.placeholder")}
-          returnKeyType="done"
-          value={draft}
-          error={getError()}
-          onChangeText={editor.setDraft}
-          onSubmitEditing={editor.saveDraft}
+          enterKeyHint="done"
+          value={form.values.note}
+          error={
+            form.errors.note &&
+            t("locate.note.tooLong", { maxLength: MAX_NOTE_LENGTH })
+          }
+          onChangeText={form.handleChange("note")}
+          onSubmitEditing={form.submitForm}
         />
-      </ConfirmSheet>
-      <ConfirmSheet
-        visible={status === "confirmingDiscard"}
-        tone="danger"
-        title={t("locate.note.discardTitle")}
-        body={t("locate.note.discardBody")}
-        confirmLabel={t("locate.note.discard")}
-        cancelLabel={t("locate.note.keepEditing")}
-        onConfirm={editor.discardDraft}
-        onCancel={editor.resumeEditing}
-      />
+      </FormSheet>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { SECOND_MS } from "@/core/durations";
-import { MAX_NOTE_LENGTH } from "@/domain/parking/parkingNote";
+import { MAX_NOTE_LENGTH } from "@/domain/parking/noteSchema";
 import {
   type ConnectedApp,
   createConnectedApp,
@@ -10,7 +10,6 @@ import {
   CAR_POSITION,
   createParkedApp,
   dropLink,
-  failParkedLocationWrites,
   getParkedLocation,
   movePhone,
   parkCar,
@@ -19,6 +18,7 @@ import {
   setEngineOn,
 } from "@/test/parkingActions";
 import { runUntilSettled } from "@/test/runUntilSettled";
+import { failSqlStatements } from "@/test/storageFaults";
 
 const NOTE = "Level 2, row F";
 
@@ -55,7 +55,7 @@ describe("saveNote", () => {
 
     const result = saveNote(app, "x".repeat(MAX_NOTE_LENGTH + 1));
 
-    await expect(result).rejects.toThrow(RangeError);
+    await expect(result).rejects.toThrow("MAX_NOTE_LENGTH");
   });
 
   it("rejects without a saved position", async () => {
@@ -68,7 +68,7 @@ describe("saveNote", () => {
 
   it("keeps the previous note if the write fails", async () => {
     const app = await createAppWithNote();
-    failParkedLocationWrites(app);
+    failSqlStatements(app, "INTO parkedLocations");
 
     await expect(saveNote(app, "Roof")).rejects.toThrow();
 
@@ -147,7 +147,7 @@ describe("storage", () => {
 
   it("keeps a position in memory if it cannot be written", async () => {
     const app = await createConnectedApp();
-    failParkedLocationWrites(app);
+    failSqlStatements(app, "INTO parkedLocations");
 
     await dropLink(app);
 

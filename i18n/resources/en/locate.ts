@@ -41,25 +41,19 @@ export const locate = {
     label: "Note",
     placeholder: "Level, row or a landmark",
     tooLong: "Use {{maxLength}} characters or fewer.",
-    saveFailed:
-      "Couldn’t save your note. Check that your phone has free space, then try again.",
-    discardTitle: "Discard your changes?",
-    discardBody: "Your note hasn’t been saved.",
-    discard: "Discard",
-    keepEditing: "Keep editing",
   },
   problems: {
     refused: {
       title: "Location is off for Fobless",
-      body: "Allow it to save where you park and see how far away that is.",
+      body: "Allow it to save where you park and find your way back.",
     },
     serviceOff: {
       title: "Location is off",
-      body: "Turn it on to save where you park and see how far away that is.",
+      body: "Turn it on to save where you park and find your way back.",
     },
     approximate: {
       title: "Location is approximate",
-      body: "Turn on precise location to save where you park.",
+      body: "Turn on precise location to save where you park and find your way back.",
     },
   },
   directionsFailed: {

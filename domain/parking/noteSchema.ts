@@ -1,0 +1,15 @@
+import { object, string } from "yup";
+
+/** In code points, after trimming. */
+export const MAX_NOTE_LENGTH = 80;
+
+export const noteSchema = object({
+  note: string()
+    .trim()
+    .default("")
+    .test(
+      "length",
+      `note exceeds MAX_NOTE_LENGTH (${MAX_NOTE_LENGTH})`,
+      (note) => [...note].length <= MAX_NOTE_LENGTH,
+    ),
+});
