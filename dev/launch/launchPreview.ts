@@ -4,8 +4,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { createServices, type Services } from "@/composition/createServices";
 import { acquireTabLock } from "@/dev/launch/acquireTabLock";
 import { createDevAdapters } from "@/dev/launch/createDevAdapters";
+import { createDevKeyStore } from "@/dev/launch/createDevKeyStore";
 import { loadSimulator, type Simulator } from "@/dev/launch/loadSimulator";
 import { applyPendingReset } from "@/dev/launch/resetApp";
+import { StorageInspector } from "@/dev/launch/StorageInspector";
 import { insertSampleData } from "@/dev/sample/insertSampleData";
 import { createExpoSqlDriver } from "@/infrastructure/storage/createExpoSqlDriver";
 
@@ -28,10 +30,13 @@ export function launchPreview(t: TFunction): StoreApi<LaunchState> {
   }
 
   async function startServices(): Promise<void> {
-    const sqlDriver = createExpoSqlDriver();
-    const initialData = await applyPendingReset(sqlDriver);
-    const simulator = await loadSimulator();
-    const adapters = createDevAdapters(simulator, sqlDriver);
+    const storage = new StorageInspector(
+      createExpoSqlDriver(),
+      createDevKeyStore(),
+    );
+    const initialData = await applyPendingReset(storage.sqlDriver);
+    const simulator = await loadSimulator(storage);
+    const adapters = createDevAdapters(simulator);
     if (initialData === "sample") await insertSampleData(simulator, adapters);
 
     const services = createServices(adapters, t);

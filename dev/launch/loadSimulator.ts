@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { StoreApi } from "zustand/vanilla";
 import { createNobleCryptoProvider } from "@/dev/crypto/createNobleCryptoProvider";
+import type { StorageInspector } from "@/dev/launch/StorageInspector";
 import type { RadioState } from "@/dev/link/RadioEnvironment";
 import { SimulatedLink } from "@/dev/link/SimulatedLink";
 import type { ModuleState } from "@/dev/module/ModuleState";
@@ -24,10 +25,13 @@ export interface Simulator {
   link: SimulatedLink;
   modules: readonly [SimulatedModule, SimulatedModule, SimulatedModule];
   phone: SimulatedPhone;
+  storage: StorageInspector;
 }
 
 /** Restores the modules, the radio and the phone, and saves each later change to them. */
-export async function loadSimulator(): Promise<Simulator> {
+export async function loadSimulator(
+  storage: StorageInspector,
+): Promise<Simulator> {
   const clock = createSystemClock();
   const crypto = createNobleCryptoProvider();
 
@@ -64,7 +68,7 @@ export async function loadSimulator(): Promise<Simulator> {
   });
   persistStore("phone", phone.store);
 
-  return { clock, crypto, link, modules, phone };
+  return { clock, crypto, link, modules, phone, storage };
 }
 
 async function readState<State>(name: string): Promise<State | undefined> {

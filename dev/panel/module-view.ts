@@ -19,7 +19,7 @@ export function getModuleBadge(
   isPaired: boolean,
   isSynced: boolean,
 ): { label: string; tone: Tone } {
-  if (isSynced) return { label: "Phone connected", tone: "success" };
+  if (isSynced) return { label: "Phone linked", tone: "success" };
   if (isPaired) return { label: "Paired", tone: "neutral" };
   return { label: "Ready to pair", tone: "accent" };
 }

@@ -22,7 +22,7 @@ export function ResetButtons() {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexGrow: 1, flexDirection: "row", gap: Spacing.gap },
+  buttons: { flexDirection: "row", gap: Spacing.gap },
   wide: { flex: 3 },
   narrow: { flex: 2 },
 });

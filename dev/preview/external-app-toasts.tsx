@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useToast } from "@/design-system";
 import { EXTERNAL_APP_VIEWS } from "@/dev/preview/external-app-view";
-import { useSimulator } from "@/dev/preview/simulator-context";
+import { useSimulator } from "@/dev/preview/SimulatorContext";
 
 /** Shows a toast whenever a phone would switch to another app. */
 export function ExternalAppToasts() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Button, Logo, Screen, Spacing, Text } from "@/design-system";
 import { NotificationSection } from "@/dev/panel/sections/notification-section";
-import { useSimulator } from "@/dev/preview/simulator-context";
+import { useSimulator } from "@/dev/preview/SimulatorContext";
 
 export function LockScreen() {
   const { phone } = useSimulator();

@@ -7,7 +7,7 @@ import {
 } from "@/dev/panel/simulator-panel";
 import { PanelHandle } from "@/dev/preview/panel-handle";
 import { PHONE_HEIGHT, PhoneFrame } from "@/dev/preview/phone-frame";
-import { useSimulator } from "@/dev/preview/simulator-context";
+import { useSimulator } from "@/dev/preview/SimulatorContext";
 import { SystemLayer } from "@/dev/preview/system-layer";
 
 const MIN_WIDE_WINDOW_WIDTH = 840;

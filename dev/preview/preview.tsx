@@ -6,7 +6,7 @@ import { ServicesProvider } from "@/composition/ServicesProvider";
 import { EmptyState, Fonts, Screen } from "@/design-system";
 import type { LaunchState } from "@/dev/launch/launchPreview";
 import { PreviewLayout } from "@/dev/preview/preview-layout";
-import { SimulatorContext } from "@/dev/preview/simulator-context";
+import { SimulatorContext } from "@/dev/preview/SimulatorContext";
 
 interface PreviewProps {
   launchStore: StoreApi<LaunchState>;

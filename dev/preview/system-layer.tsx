@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { OverlayProvider } from "@/design-system";
 import { ExternalAppToasts } from "@/dev/preview/external-app-toasts";
 import { LockScreen } from "@/dev/preview/lock-screen";
-import { usePhoneField } from "@/dev/preview/simulator-context";
+import { usePhoneField } from "@/dev/preview/SimulatorContext";
 
 /** Draws what the phone's OS would show over the app. */
 export function SystemLayer({ children }: PropsWithChildren) {

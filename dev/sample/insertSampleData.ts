@@ -1,54 +1,24 @@
 import type { Adapters } from "@/composition/Adapters";
-import { DAY_MS, HOUR_MS } from "@/core/durations";
+import { DAY_MS } from "@/core/durations";
 import type { Simulator } from "@/dev/launch/loadSimulator";
 import type { SimulatedModule } from "@/dev/module/SimulatedModule";
 import { insertSampleHistory } from "@/dev/sample/insertSampleHistory";
 import { getPositionAtDistance } from "@/dev/sample/positions";
 import { SAMPLE_COMMANDS } from "@/dev/sample/sampleTimeline";
+import {
+  BLUE_HATCH,
+  FAMILY_CAR,
+  type SampleVehicle,
+  WEEKEND_TOURER,
+} from "@/dev/sample/sampleVehicles";
 import { DEFAULT_CLIMATE_SETTING } from "@/domain/commands/ClimateSetting";
 import { DEFAULT_SETTINGS } from "@/domain/settings/Settings";
-import {
-  VEHICLE_DEFAULTS,
-  type Vehicle,
-  type VehicleDetails,
-} from "@/domain/vehicles/Vehicle";
+import { VEHICLE_DEFAULTS } from "@/domain/vehicles/Vehicle";
 import { createRepositories } from "@/infrastructure/storage/createRepositories";
 import { Database } from "@/infrastructure/storage/Database";
 
 const KEY_BYTE_COUNT = 32;
 const PHONE_DISTANCE_M = 140;
-const HOME_DISTANCE_M = 2000;
-
-type SampleVehicle = VehicleDetails &
-  Partial<Vehicle> & { id: string; lastSeenAgeMs: number };
-
-const BLUE_HATCH: SampleVehicle = {
-  id: "sample-blue-hatch",
-  name: "Blue hatch",
-  fuelType: "petrol",
-  plate: "AB12 CDE",
-  proximityEnabled: true,
-  exclusionZone: getPositionAtDistance(HOME_DISTANCE_M),
-  lastSeenAgeMs: 0,
-};
-
-const FAMILY_CAR: SampleVehicle = {
-  id: "sample-family-car",
-  name: "Family car",
-  fuelType: "electric",
-  plate: null,
-  paint: "white",
-  lastSeenAgeMs: 3 * HOUR_MS,
-};
-
-const WEEKEND_TOURER: SampleVehicle = {
-  id: "sample-weekend-tourer",
-  name: "Weekend tourer",
-  fuelType: "hybrid",
-  plate: "XY70 KLM",
-  paint: "red",
-  lastSeenAgeMs: 5 * DAY_MS,
-};
 
 /** Fills empty storage with three paired cars and their history. Call it before the services start. */
 export async function insertSampleData(
@@ -65,7 +35,11 @@ export async function insertSampleData(
   >,
 ): Promise<void> {
   const now = clock.getWallTimeMs();
-  const database = new Database(sqlDriver);
+  const connection = await sqlDriver.openConnection();
+  const database = new Database({
+    ...sqlDriver,
+    openConnection: async () => connection,
+  });
   const repositories = createRepositories(database);
 
   async function pairVehicle(
@@ -108,6 +82,8 @@ export async function insertSampleData(
   await pairVehicle(WEEKEND_TOURER, modules[2]);
   await repositories.vehicles.activateVehicle(BLUE_HATCH.id);
   await insertSampleHistory(database, BLUE_HATCH.id, now);
+  await connection.closeAsync();
+  // `sync` then continues `seq` after the sample commands.
   modules[0].store.setState({ rxCounter: SAMPLE_COMMANDS.length });
 
   await settingsStorage.writeSettingsJson(

@@ -1,14 +1,14 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-type PageName = "Car" | "Security" | "Phone" | "Log";
+type PageName = "Link" | "Car" | "Security" | "Phone";
 
 /** The panel page of each control, by its label. */
 const CONTROL_PAGES = {
-  "Walk away": "Car",
-  "Walk up": "Car",
-  Signal: "Car",
-  "In range": "Car",
-  Silent: "Car",
+  "Walk away": "Link",
+  "Walk up": "Link",
+  Signal: "Link",
+  "In range": "Link",
+  Silent: "Link",
   Battery: "Car",
   Interior: "Car",
   "Fuel sensor": "Car",
@@ -46,20 +46,39 @@ type ControlName = keyof typeof CONTROL_PAGES;
 /** Drives the simulator panel. At phone width each method opens the panel and closes it again. */
 export class SimulatorPanel {
   readonly root: Locator;
+  /** Shows the selected module's pairing code and its car's true state. */
+  readonly selectedModule: Locator;
+  /** Newest first, each with a label such as "lock, manual, ok, seq 2". */
+  readonly commandLogRows: Locator;
 
   constructor(private readonly page: Page) {
     this.root = page.getByRole("complementary", { name: "Simulator" });
+    this.selectedModule = this.getSection("Modules").getByRole("radio", {
+      checked: true,
+    });
+    this.commandLogRows = this.getSection("Command log").getByLabel("seq");
+  }
+
+  getSection(name: string): Locator {
+    return this.root.getByRole("region", { name });
+  }
+
+  /** The command log's rows whose label starts with `prefix`, such as "lock, manual". */
+  getLogRows(prefix: string): Locator {
+    return this.getSection("Command log").getByLabel(new RegExp(`^${prefix}`));
   }
 
   /** Chooses the module that later calls act on, by a name such as "Module 91C7". */
   selectModule(name: string): Promise<void> {
-    return this.runOnPage("Car", () => this.clickOption("Module", name));
+    return this.runInPanel(() =>
+      this.root.getByRole("radio", { name }).check(),
+    );
   }
 
   /** Resolves with the six digits of the selected module. */
   async readPairingCode(): Promise<string> {
-    const text = await this.runOnPage("Car", () =>
-      this.root.getByTestId("pairing-code").innerText(),
+    const text = await this.runInPanel(() =>
+      this.selectedModule.getByText(/^\d{3} \d{3}$/).innerText(),
     );
     return text.replace(" ", "");
   }
@@ -101,12 +120,17 @@ export class SimulatorPanel {
   }
 
   /** Runs `action` while the panel shows `pageName`. */
-  async runOnPage<Result>(
-    pageName: PageName,
+  runOnPage(pageName: PageName, action: () => Promise<void>): Promise<void> {
+    return this.runInPanel(async () => {
+      await this.clickOption("Page", pageName);
+      await action();
+    });
+  }
+
+  private async runInPanel<Result>(
     action: () => Promise<Result>,
   ): Promise<Result> {
     const wasClosed = await this.openPanel();
-    await this.clickOption("Page", pageName);
     const result = await action();
     if (wasClosed)
       await this.root.getByRole("button", { name: "Close simulator" }).click();

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { Row, TextButton } from "@/design-system";
 import { Section } from "@/dev/panel/controls/section";
-import type { ModuleProps } from "@/dev/panel/module-card";
+import type { ModuleProps } from "@/dev/panel/ModuleProps";
 import { VERDICT_LABELS } from "@/dev/panel/module-view";
 
 export function CapturedFrameSection({ module }: ModuleProps) {

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { SwitchRow } from "@/design-system";
 import { Section } from "@/dev/panel/controls/section";
-import type { ModuleProps } from "@/dev/panel/module-card";
+import type { ModuleProps } from "@/dev/panel/ModuleProps";
 
 export function CarSection({ module }: ModuleProps) {
   const car = useStore(module.store, (state) => state.car);

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useServices } from "@/composition/ServicesProvider";
 import { Row, Tag, type Tone } from "@/design-system";
 import { Section } from "@/dev/panel/controls/section";
-import type { ModuleProps } from "@/dev/panel/module-card";
+import type { ModuleProps } from "@/dev/panel/ModuleProps";
 import type { CommandLogEntry, CommandStatus } from "@/domain/commands/Command";
 
 const STATUS_TONES: Record<CommandStatus, Tone> = {

@@ -2,7 +2,7 @@ import { useStore } from "zustand";
 import { Row } from "@/design-system";
 import { Section } from "@/dev/panel/controls/section";
 import { EXTERNAL_APP_VIEWS } from "@/dev/preview/external-app-view";
-import { useSimulator } from "@/dev/preview/simulator-context";
+import { useSimulator } from "@/dev/preview/SimulatorContext";
 
 export function ExternalAppSection() {
   const state = useStore(useSimulator().phone.store);

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { Row, Tag } from "@/design-system";
 import { Section } from "@/dev/panel/controls/section";
-import type { ModuleProps } from "@/dev/panel/module-card";
+import type { ModuleProps } from "@/dev/panel/ModuleProps";
 
 export function FaultSection({ module }: ModuleProps) {
   const isCorruptionPending = useStore(

@@ -4,8 +4,8 @@ import { Button, Spacing, SwitchRow } from "@/design-system";
 import { MIN_LINK_RSSI } from "@/dev/link/RadioEnvironment";
 import { Section } from "@/dev/panel/controls/section";
 import { StepperRow } from "@/dev/panel/controls/stepper-row";
-import type { ModuleProps } from "@/dev/panel/module-card";
-import { useSimulator } from "@/dev/preview/simulator-context";
+import type { ModuleProps } from "@/dev/panel/ModuleProps";
+import { useSimulator } from "@/dev/preview/SimulatorContext";
 
 export function LinkSection({ module }: ModuleProps) {
   const { link } = useSimulator();

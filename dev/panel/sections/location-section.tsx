@@ -5,7 +5,7 @@ import { changeSystemSetting } from "@/dev/panel/changeSystemSetting";
 import { ChoiceRow } from "@/dev/panel/controls/choice-row";
 import { Section } from "@/dev/panel/controls/section";
 import { StepperRow } from "@/dev/panel/controls/stepper-row";
-import { useSimulator } from "@/dev/preview/simulator-context";
+import { useSimulator } from "@/dev/preview/SimulatorContext";
 import { CAR_POSITION, getPositionAtDistance } from "@/dev/sample/positions";
 
 /** Each option is a multiple of this, so a rounded distance matches its option. */

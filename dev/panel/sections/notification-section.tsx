@@ -1,6 +1,6 @@
 import { IconTile, Logo, Row } from "@/design-system";
 import { Section } from "@/dev/panel/controls/section";
-import { usePhoneField, useSimulator } from "@/dev/preview/simulator-context";
+import { usePhoneField, useSimulator } from "@/dev/preview/SimulatorContext";
 
 export function NotificationSection() {
   const { phone } = useSimulator();

@@ -4,7 +4,7 @@ import { changeSystemSetting } from "@/dev/panel/changeSystemSetting";
 import { ChoiceRow } from "@/dev/panel/controls/choice-row";
 import { Section } from "@/dev/panel/controls/section";
 import type { PermissionName } from "@/dev/phone/PhoneState";
-import { usePhoneField, useSimulator } from "@/dev/preview/simulator-context";
+import { usePhoneField, useSimulator } from "@/dev/preview/SimulatorContext";
 import type { PermissionStatus } from "@/domain/ports/PermissionStatus";
 
 const PERMISSIONS: { name: PermissionName; title: string }[] = [

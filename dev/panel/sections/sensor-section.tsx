@@ -3,7 +3,7 @@ import { SwitchRow } from "@/design-system";
 import { INITIAL_MODULE_STATE } from "@/dev/module/ModuleState";
 import { Section } from "@/dev/panel/controls/section";
 import { StepperRow } from "@/dev/panel/controls/stepper-row";
-import type { ModuleProps } from "@/dev/panel/module-card";
+import type { ModuleProps } from "@/dev/panel/ModuleProps";
 
 export function SensorSection({ module }: ModuleProps) {
   const car = useStore(module.store, (state) => state.car);

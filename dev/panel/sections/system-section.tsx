@@ -3,7 +3,7 @@ import { type SegmentOption, SwitchRow } from "@/design-system";
 import { changeSystemSetting } from "@/dev/panel/changeSystemSetting";
 import { ChoiceRow } from "@/dev/panel/controls/choice-row";
 import { Section } from "@/dev/panel/controls/section";
-import { useSimulator } from "@/dev/preview/simulator-context";
+import { useSimulator } from "@/dev/preview/SimulatorContext";
 import type { AuthenticationResult } from "@/domain/ports/Authenticator";
 import type { BluetoothState } from "@/domain/ports/ModuleLink";
 

@@ -1,0 +1,13 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { KeyStore } from "@/domain/ports/KeyStore";
+import { createSecureKeyStore } from "@/infrastructure/keys/createSecureKeyStore";
+
+/** Unencrypted, because a browser has no keychain. Its keys open only simulated cars. */
+export function createDevKeyStore(): KeyStore {
+  return createSecureKeyStore({
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 0,
+    getItemAsync: (name) => AsyncStorage.getItem(name),
+    setItemAsync: (name, value) => AsyncStorage.setItem(name, value),
+    deleteItemAsync: (name) => AsyncStorage.removeItem(name),
+  });
+}
