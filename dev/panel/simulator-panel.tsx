@@ -3,7 +3,6 @@ import {
   IconButton,
   Screen,
   SegmentedControl,
-  Spacing,
   TabHeader,
   Text,
 } from "@/design-system";
@@ -23,6 +22,8 @@ export interface PanelSelection {
 
 interface SimulatorPanelProps {
   selection: PanelSelection;
+  /** Gives the controls their own column, so that the logs stay in view. */
+  hasTwoColumns: boolean;
   onSelect: (selection: PanelSelection) => void;
   /** Set while the panel covers the app. */
   onClose?: () => void;
@@ -32,6 +33,7 @@ const PAGE_OPTIONS = PAGE_NAMES.map((name) => ({ value: name, label: name }));
 
 export function SimulatorPanel({
   selection: { module, page },
+  hasTwoColumns,
   onSelect,
   onClose,
 }: SimulatorPanelProps) {
@@ -50,42 +52,40 @@ export function SimulatorPanel({
       }
     />
   );
+  const pageSelector = (
+    <SegmentedControl
+      label="Page"
+      options={PAGE_OPTIONS}
+      value={page}
+      onChange={(nextPage) => onSelect({ module, page: nextPage })}
+    />
+  );
+  const controls = <PanelPage name={page} module={module} />;
 
   return (
-    <Screen scroll header={header}>
-      <View style={styles.columns}>
-        <View style={styles.column}>
-          <ModuleSection
-            selectedModule={module}
-            onSelect={(nextModule) => onSelect({ module: nextModule, page })}
-          />
-          <ResetButtons />
-          <SegmentedControl
-            label="Page"
-            options={PAGE_OPTIONS}
-            value={page}
-            onChange={(nextPage) => onSelect({ module, page: nextPage })}
-          />
-          <PanelPage name={page} module={module} />
-        </View>
-        <View style={styles.column}>
-          <StorageSection />
-          <NotificationSection />
-          <ExternalAppSection />
-          <CommandLogSection module={module} />
-        </View>
-      </View>
-    </Screen>
+    <View style={styles.columns}>
+      <Screen scroll header={header}>
+        <ModuleSection
+          selectedModule={module}
+          onSelect={(nextModule) => onSelect({ module: nextModule, page })}
+        />
+        <ResetButtons />
+        {!hasTwoColumns && pageSelector}
+        {!hasTwoColumns && controls}
+        <CommandLogSection module={module} />
+        <NotificationSection />
+        <ExternalAppSection />
+        <StorageSection />
+      </Screen>
+      {hasTwoColumns && (
+        <Screen scroll header={pageSelector}>
+          {controls}
+        </Screen>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The columns are side by side where both fit, and stacked otherwise.
-  columns: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    rowGap: Spacing.gap,
-    columnGap: Spacing.gutter,
-  },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: Spacing.gap },
+  columns: { flex: 1, flexDirection: "row", gap: StyleSheet.hairlineWidth },
 });

@@ -11,16 +11,18 @@ import { useSimulator } from "@/dev/preview/SimulatorContext";
 import { SystemLayer } from "@/dev/preview/system-layer";
 
 const MIN_WIDE_WINDOW_WIDTH = 840;
+const MIN_TWO_COLUMN_WINDOW_WIDTH = 1200;
 const MAX_PANEL_WIDTH = 860;
 
 /** `children` keep their position in the tree at every width, so a resize does not remount them. */
 export function PreviewLayout({ children }: PropsWithChildren) {
   const { modules } = useSimulator();
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_WINDOW_WIDTH;
   const [isPanelOpen, setPanelOpen] = useState(false);
   const [selection, setSelection] = useState<PanelSelection>({
     module: modules[0],
-    page: "Car",
+    page: "Link",
   });
   const isAppCovered = isPanelOpen && !isWide;
 
@@ -37,6 +39,7 @@ export function PreviewLayout({ children }: PropsWithChildren) {
         >
           <SimulatorPanel
             selection={selection}
+            hasTwoColumns={width >= MIN_TWO_COLUMN_WINDOW_WIDTH}
             onSelect={setSelection}
             onClose={isWide ? undefined : () => setPanelOpen(false)}
           />

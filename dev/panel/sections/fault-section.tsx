@@ -12,6 +12,7 @@ export function FaultSection({ module }: ModuleProps) {
   return (
     <Section title="Faults">
       <Row
+        chevron={false}
         icon="shield-alert"
         tone="warning"
         title="Send bad_auth"
@@ -19,6 +20,7 @@ export function FaultSection({ module }: ModuleProps) {
         onPress={() => module.sendBadAuth()}
       />
       <Row
+        chevron={false}
         icon="flash-alert"
         tone="warning"
         title="Corrupt next frame"
@@ -27,12 +29,14 @@ export function FaultSection({ module }: ModuleProps) {
         onPress={() => module.corruptNextFrame()}
       />
       <Row
+        chevron={false}
         icon="power-cycle"
         title="Power cycle"
         subtitle="Loses the link and the clock"
         onPress={() => module.cyclePower()}
       />
       <Row
+        chevron={false}
         icon="key-remove"
         tone="danger"
         title="Reset module"

@@ -9,7 +9,7 @@ export function NotificationSection() {
   return (
     <Section
       title="Notifications"
-      emptyText="Alerts raised while the app is in the background appear here."
+      emptyText="None yet. An alert becomes a notification while the app is in the background."
     >
       {[...notifications].reverse().map(({ alertId, title, body }) => (
         <Row
