@@ -17,15 +17,13 @@ export async function pauseClock(page: Page): Promise<void> {
   await page.clock.setSystemTime(now);
 }
 
-/** Advances a paused clock until `locator` is visible, overshooting by about `STEP_MS` at most. */
-export function runClockUntilVisible(locator: Locator): Promise<void> {
-  return expect
-    .poll(
-      async () => {
-        await locator.page().clock.runFor(STEP_MS);
-        return locator.isVisible();
-      },
-      { intervals: [0] },
-    )
-    .toBe(true);
+/** Advances a paused clock in steps until `locator` is visible. Resolves with the elapsed ms. */
+export async function runClockUntilVisible(locator: Locator): Promise<number> {
+  let elapsedMs = 0;
+  await expect(async () => {
+    await locator.page().clock.fastForward(STEP_MS);
+    elapsedMs += STEP_MS;
+    expect(await locator.isVisible(), `${locator} is visible`).toBe(true);
+  }).toPass({ intervals: [0] });
+  return elapsedMs;
 }

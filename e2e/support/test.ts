@@ -11,6 +11,8 @@ interface Fixtures {
   simulator: SimulatorPanel;
   /** Matches the console errors of a failure that the test causes on purpose. */
   expectedConsoleErrors: RegExp | null;
+  /** False leaves the car as its still image. Without a GPU, one frame of the model takes 0.3 s. */
+  shouldLoadModel: boolean;
   consoleCheck: undefined;
 }
 
@@ -19,6 +21,12 @@ export const test = baseTest.extend<Fixtures>({
   app: ({ page }, use) => use(getApp(page)),
   simulator: ({ page }, use) => use(new SimulatorPanel(page)),
   expectedConsoleErrors: [null, { option: true }],
+  shouldLoadModel: [false, { option: true }],
+  page: async ({ page, shouldLoadModel }, use) => {
+    // A request that is never answered stays pending, and logs no error.
+    if (!shouldLoadModel) await page.route(/car-canvas\.bundle/, () => {});
+    await use(page);
+  },
   consoleCheck: [
     async ({ context, expectedConsoleErrors }, use) => {
       const problems: string[] = [];
