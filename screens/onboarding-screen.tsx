@@ -24,6 +24,7 @@ export function OnboardingScreen({
     showPreviousStep,
   } = useOnboarding(finishOnboarding);
   useHardwareBack(showPreviousStep);
+  const isBlocked = bluetoothAnswer === "unauthorised";
 
   /** Does not wait for the write: if it fails, Onboarding only repeats until a car is paired. */
   function finishOnboarding(): void {
@@ -41,11 +42,12 @@ export function OnboardingScreen({
       <PermissionPage
         step={step}
         isPending={isPending}
+        isBlocked={isBlocked}
         onContinue={() => requestPermission(step)}
         onSkip={showNextStep}
       />
       <Sheet
-        visible={bluetoothAnswer === "unauthorised"}
+        visible={isBlocked}
         icon="bluetooth-off"
         tone="danger"
         title={t("onboarding.bluetoothRefused.title")}

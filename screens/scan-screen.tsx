@@ -1,5 +1,7 @@
-import { useNavigationState } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { useServices } from "@/composition/ServicesProvider";
 import { Button, Screen } from "@/design-system";
 import { useModuleScan } from "@/screens/hooks/useModuleScan";
@@ -12,14 +14,17 @@ import { BackHeader } from "@/screens/shared/back-header";
 
 export function ScanScreen({ route }: StackScreenProps<"Scan">) {
   const { t } = useTranslation();
-  const { scanner } = useServices();
+  const { scanner, vehicles } = useServices();
   const { status, problem } = useModuleScan();
   const vehicleId = route.params?.vehicleId;
-  // If the owner leaves the form while the first car is being saved, `EmptyGarage` is removed below.
-  const isOnlyRoute = useNavigationState(
-    ({ routes }) => routes.length === 1 && routes[0]?.key === route.key,
+
+  // The first car replaces `EmptyGarage`. If its form was left during the save, Back has no target.
+  const hasVehicle = useStore(
+    vehicles.store,
+    (state) => state.vehicles.length > 0,
   );
-  useResetToHome(isOnlyRoute);
+  const [isFirstPairing] = useState(!hasVehicle);
+  useResetToHome(useIsFocused() && isFirstPairing && hasVehicle);
 
   const header = (
     <BackHeader

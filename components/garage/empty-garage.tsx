@@ -18,5 +18,10 @@ export function EmptyGarage() {
 }
 
 const styles = StyleSheet.create({
-  image: { height: 200, marginBottom: -Spacing.l, opacity: 0.32 },
+  image: {
+    height: 222,
+    marginHorizontal: -Spacing.gutter,
+    marginVertical: -Spacing.gutter,
+    opacity: 0.32,
+  },
 });

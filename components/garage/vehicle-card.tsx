@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   image: {
     position: "absolute",
     right: "-9%",
-    bottom: 0,
+    bottom: Spacing.xs,
     width: "75%",
     height: 150,
     pointerEvents: "none",

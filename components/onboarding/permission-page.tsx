@@ -21,6 +21,8 @@ interface PermissionPageProps {
   step: PermissionStep;
   /** True while the system prompt is open. */
   isPending: boolean;
+  /** Hides the text, which the blocking card would cut in half. */
+  isBlocked: boolean;
   onContinue: () => void;
   onSkip: () => void;
 }
@@ -35,6 +37,7 @@ const STEP_ICONS: Record<PermissionStep, IconName> = {
 export function PermissionPage({
   step,
   isPending,
+  isBlocked,
   onContinue,
   onSkip,
 }: PermissionPageProps) {
@@ -85,10 +88,12 @@ export function PermissionPage({
           <Icon name={STEP_ICONS[step]} size={58} color="accent" />
         </Rings>
       </View>
-      <Text role="heading" variant="display">
-        {title}
-      </Text>
-      <Text style={styles.body}>{body}</Text>
+      <View style={[styles.texts, isBlocked && styles.hidden]}>
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+        <Text>{body}</Text>
+      </View>
     </Screen>
   );
 }
@@ -100,7 +105,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: Spacing.s,
   },
-  body: { marginBottom: Spacing.xl },
+  texts: { gap: Spacing.gap, marginBottom: Spacing.xl },
+  hidden: { opacity: 0 },
   // As tall as "Not now", so that Continue does not move between steps.
   requirement: { minHeight: Sizes.touchTarget, justifyContent: "center" },
 });

@@ -45,7 +45,6 @@ export function VehicleDetailsFields({
       <TextField
         {...getTextFieldProps("name")}
         label={t("vehicle.fields.name")}
-        placeholder={t("pairing.form.namePlaceholder")}
       />
       <FieldLabel>{t("vehicle.fields.fuelType")}</FieldLabel>
       <SegmentedControl

@@ -4,7 +4,8 @@ export const garage = {
   appSettings: "App settings",
   empty: {
     title: "No car paired yet",
-    body: "Switch the ignition on and have the module’s 6-digit code ready.",
+    // The word joiner prevents a line break after the hyphen.
+    body: "Switch the ignition on and have the module’s 6-\u2060digit code ready.",
   },
   fuelTypeAndPlate: "{{fuelType}} · {{plate}}",
   lastSeen: "Seen {{age}}",

@@ -43,7 +43,7 @@ export const onboarding = {
     body: "Fobless can’t reach your car without it. Allow Bluetooth in Settings, then come back.",
   },
   unsupportedPhone: {
-    title: "This phone can’t be a key",
+    title: "Phone not supported",
     body: "Fobless needs Bluetooth 5.0 or newer. Install it on a newer phone to pair your car.",
   },
 } as const;

@@ -39,7 +39,6 @@ export const pairing = {
     body: "The 6 digits printed on the module.",
     code: "Pairing code",
     codeIncomplete: "Enter all 6 digits.",
-    namePlaceholder: "My car",
     plate: "Plate (optional)",
     platePlaceholder: "AB12 CDE",
     updatesVehicle: "{{name}} keeps its history and settings.",
@@ -63,7 +62,7 @@ export const pairing = {
     },
     ignitionOff: {
       title: "The ignition is off",
-      body: "Switch it on, then try again. The engine can stay off.",
+      body: "Switch it on, then try again.",
     },
     bluetoothUnavailable: {
       title: "Bluetooth isn’t available",
