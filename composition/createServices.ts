@@ -48,18 +48,6 @@ export function createServices(adapters: Adapters, t: TFunction) {
     void services.vehicles.auditKeys();
   }
 
-  const {
-    appInfo,
-    clock,
-    crashReporter,
-    externalApps,
-    haptics,
-    lifecycle,
-    location,
-    network,
-    notifier,
-    systemSettings,
-  } = adapters;
   return {
     ...services,
     startup: new StartupService({
@@ -69,15 +57,15 @@ export function createServices(adapters: Adapters, t: TFunction) {
       startServices,
     }),
     // The ports that screens call directly.
-    appInfo,
-    clock,
-    crashReporter,
-    externalApps,
-    haptics,
-    lifecycle,
-    location,
-    network,
-    notifier,
-    systemSettings,
+    appInfo: adapters.appInfo,
+    clock: adapters.clock,
+    crashReporter: adapters.crashReporter,
+    externalApps: adapters.externalApps,
+    haptics: adapters.haptics,
+    lifecycle: adapters.lifecycle,
+    location: adapters.location,
+    network: adapters.network,
+    notifier: adapters.notifier,
+    systemSettings: adapters.systemSettings,
   };
 }

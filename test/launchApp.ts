@@ -61,6 +61,12 @@ export function killApp({ appProcess, link, phone, sqlDriver }: TestApp): void {
   sqlDriver.closeConnection();
 }
 
+/** Kills the app and returns its next process, not yet started. */
+export function recreateApp(app: TestApp): TestApp {
+  killApp(app);
+  return createApp(app);
+}
+
 export function restartApp(app: TestApp): Promise<TestApp> {
   killApp(app);
   return launchApp(app);

@@ -51,6 +51,15 @@ describe.each([
       expect(await runCommand(app, "unlock")).toEqual({ status: "ok" });
     });
 
+    it("releases the library's resources of each connection", async () => {
+      const app = await createBlePlxApp(platform);
+      const initialResourceCount = app.manager.resourceCount;
+
+      for (let count = 0; count < 10; count += 1) await interruptLink(app);
+
+      expect(app.manager.resourceCount).toBe(initialResourceCount);
+    });
+
     it("reports an MTU that stays too small", async () => {
       const app = await createBlePlxApp(platform);
       app.manager.config.maxMtu = 23;

@@ -4,8 +4,7 @@ import { corruptTable } from "@/test/corruptTable";
 import { addVehicle, createConnectedApp } from "@/test/createConnectedApp";
 import { runCommand } from "@/test/keyActions";
 import {
-  createApp,
-  killApp,
+  recreateApp,
   restartApp,
   SETTLE_MS,
   type TestApp,
@@ -93,12 +92,11 @@ describe("a command works", () => {
 describe("a secure store that fails once", () => {
   it("delays the connection without showing an error", async () => {
     const app = await createConnectedApp();
-    killApp(app);
     vi.spyOn(app.keyStore, "readKey")
       // The audit at launch reads the key first.
       .mockResolvedValueOnce(new Uint8Array(32))
       .mockRejectedValueOnce(new Error("keystore is busy"));
-    const { services } = createApp(app);
+    const { services } = recreateApp(app);
     const states: unknown[] = [];
     services.connection.store.subscribe((state) => states.push(state));
 

@@ -101,11 +101,14 @@ export class CommandDispatcher {
     if (this.isBusy()) return { status: "notSent", reason: "busy" };
 
     const command: Command = { vehicleId: vehicle.id, command: name, source };
-    this.store.setState({ pendingCommand: name });
-    this.events.emit("commandStarted", command);
-    const outcome = await this.sendWithRetry(session, command, args).finally(
-      () => this.store.setState({ pendingCommand: null }),
-    );
+    let outcome: CommandOutcome;
+    try {
+      this.store.setState({ pendingCommand: name });
+      this.events.emit("commandStarted", command);
+      outcome = await this.sendWithRetry(session, command, args);
+    } finally {
+      this.store.setState({ pendingCommand: null });
+    }
     this.events.emit("commandFinished", command, outcome);
     return outcome;
   }

@@ -11,7 +11,7 @@ import type { FrameCounters } from "@/domain/vehicles/Vehicle";
 
 export const COMMAND_TIMEOUT_MS = 5 * SECOND_MS;
 /** Storage slower than this counts as failed: the frame is sent, and the next `sync` recovers the counter. */
-export const PERSIST_TIMEOUT_MS = 100;
+const PERSIST_TIMEOUT_MS = 100;
 
 export type RequestResult =
   ReplyMessage | { type: "timeout" } | { type: "linkLost" };

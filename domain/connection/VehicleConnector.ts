@@ -26,7 +26,7 @@ import { Timer } from "@/domain/time/Timer";
 import type { KeyService } from "@/domain/vehicles/KeyService";
 import type { Vehicle } from "@/domain/vehicles/Vehicle";
 
-export const DIRECT_CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
+const DIRECT_CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface VehicleConnectorDependencies
   extends SessionRunnerDependencies {

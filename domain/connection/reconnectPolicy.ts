@@ -29,7 +29,7 @@ const REJECTION_OUTCOMES: readonly AttemptOutcome[] = [
 ];
 
 /** What has happened since the last successful `sync`. */
-export interface RetryState {
+interface RetryState {
   failureCount: number;
   /** Consecutive attempts that ended within `INSTANT_FAILURE_MS`. */
   instantFailureCount: number;

@@ -5,7 +5,7 @@ import type { CrashReporter } from "@/domain/ports/CrashReporter";
 import type { DatabaseLifecycle } from "@/domain/ports/Repositories";
 import type { SettingsService } from "@/domain/settings/SettingsService";
 
-export type StartupStatus = "loading" | "ready" | "failed";
+type StartupStatus = "loading" | "ready" | "failed";
 
 interface Dependencies {
   crashReporter: CrashReporter;

@@ -5,7 +5,7 @@ import type { Vehicle } from "@/domain/vehicles/Vehicle";
 import { CommandTrace } from "@/test/faults/CommandTrace";
 import { FrameFaultInjector } from "@/test/faults/FrameFaultInjector";
 import type { FaultAction } from "@/test/faults/faultSequenceArbitrary";
-import { createApp, killApp, type TestApp } from "@/test/launchApp";
+import { recreateApp, type TestApp } from "@/test/launchApp";
 import { decryptRequest } from "@/test/linkTraffic";
 
 const PROXIMITY_COMMANDS: readonly CommandName[] = ["lock", "unlock"];
@@ -84,9 +84,8 @@ export class FaultScenario {
   }
 
   private restartProcess(): Promise<void> {
-    killApp(this.app);
+    this.app = recreateApp(this.app);
     for (const request of this.trace.requests) this.trace.closeRequest(request);
-    this.app = createApp(this.app);
     this.traceProximityRequests();
     return this.app.services.startup.startApp();
   }

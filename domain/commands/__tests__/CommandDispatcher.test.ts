@@ -38,6 +38,17 @@ describe("a command", () => {
     expect(pendingCommands).toEqual(["lock", null]);
   });
 
+  it("does not stay pending if a listener throws", async () => {
+    const { commands } = (await createConnectedApp()).services;
+    commands.events.on("commandStarted", () => {
+      throw new Error("listener failed");
+    });
+
+    await Promise.allSettled([commands.sendCommand("lock")]);
+
+    expect(commands.isBusy()).toBe(false);
+  });
+
   it("returns the module's rejection code", async () => {
     const app = await createConnectedApp();
     app.simulatedModule.updateCar({ doorsOpen: true });

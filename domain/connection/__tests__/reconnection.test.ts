@@ -11,8 +11,7 @@ import {
   runCommand,
 } from "@/test/keyActions";
 import {
-  createApp,
-  killApp,
+  recreateApp,
   restartApp,
   SETTLE_MS,
   type TestApp,
@@ -21,8 +20,7 @@ import { interceptFrames } from "@/test/linkTraffic";
 
 /** Returns the changes of the badge in the first five minutes of a new process. */
 async function recordStatusesAfterRestart(app: TestApp) {
-  killApp(app);
-  const nextApp = createApp(app);
+  const nextApp = recreateApp(app);
   const statuses = recordLinkStatuses(nextApp);
   await nextApp.services.startup.startApp();
   await nextApp.clock.advanceTime(5 * MINUTE_MS);
