@@ -52,7 +52,7 @@ export function createServices(adapters: Adapters, t: TFunction) {
     ...services,
     startup: new StartupService({
       ...services,
-      crashReporter,
+      crashReporter: adapters.crashReporter,
       database,
       startServices,
     }),
