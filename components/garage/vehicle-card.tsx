@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   },
   dimmed: { opacity: DISABLED_OPACITY },
   summary: {
-    width: "38%",
+    width: "42%",
     minHeight: 112,
     justifyContent: "space-between",
     gap: Spacing.s,

@@ -34,7 +34,11 @@ export function WelcomePage({ onStart }: { onStart: () => void }) {
       </View>
       <View style={styles.illustration}>
         <Glow />
-        <CarImage paint="blue" angle="side" style={StyleSheet.absoluteFill} />
+        <CarImage
+          paint="blue"
+          angle="side"
+          style={[StyleSheet.absoluteFill, styles.car]}
+        />
       </View>
       <Text role="heading" variant="hero">
         {t("onboarding.welcome.title")}
@@ -69,7 +73,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 150,
     marginHorizontal: -Spacing.gutter,
+    overflow: "hidden",
   },
+  // Crops the image's transparent margin.
+  car: { marginHorizontal: -Spacing.gutter },
   features: {
     gap: Spacing.section,
     paddingTop: Spacing.section,
