@@ -29,7 +29,7 @@ export function AppSettingsScreen({
       <SectionLabel>{t("appSettings.about.title")}</SectionLabel>
       <RowGroup>
         <Row
-          leading={<IconTile icon={<Logo />} />}
+          leading={<IconTile icon={<Logo size={28} />} />}
           title={t("appSettings.about.appName")}
           trailing={<Text variant="mono">{version}</Text>}
           accessibilityLabel={t("appSettings.about.version", { version })}

@@ -24,7 +24,7 @@ export function DataStorageScreen() {
       <SectionLabel>{t("appSettings.data.shared")}</SectionLabel>
       <RowGroup>
         <DataTopic topic="maps" />
-        <DataTopic topic="directions" />
+        <DataTopic topic="otherApps" />
         <DataTopic topic="diagnostics" />
         {isDatabaseBackedUp && <DataTopic topic="backups" />}
       </RowGroup>

@@ -52,13 +52,12 @@ export function AlertLimitFields({ form, context }: AlertLimitFieldsProps) {
         value={limit}
         error={view.error}
         inputMode={isIntegerLimit(context) ? "numeric" : "decimal"}
-        selectTextOnFocus
         onChangeText={form.handleChange("limit")}
         onSubmitEditing={form.submitForm}
       />
       <View style={styles.footer}>
         <View style={styles.hints}>
-          <Text variant="caption">{view.rangeHint}</Text>
+          {!view.error && <Text variant="caption">{view.rangeHint}</Text>}
           <Text variant="caption">{view.defaultHint}</Text>
         </View>
         {!isDefault && (

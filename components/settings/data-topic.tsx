@@ -9,7 +9,7 @@ const TOPIC_ICONS = {
   history: "database",
   positions: "map-marker",
   maps: "map",
-  directions: "walk",
+  otherApps: "share-variant",
   diagnostics: "bug",
   backups: "cloud-upload",
 } as const;

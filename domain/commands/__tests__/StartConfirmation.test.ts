@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from "vitest";
 import type { AuthenticationResult } from "@/domain/ports/Authenticator";
 import { createConnectedApp } from "@/test/createConnectedApp";
+import { runCommand } from "@/test/keyActions";
 import { restartApp, type TestApp } from "@/test/launchApp";
-import { runUntilSettled } from "@/test/runUntilSettled";
 import { throwStorageError } from "@/test/throwStorageError";
 
 /** An app with "Confirm engine start" on, whose prompts end with `authenticationResult`. */
@@ -11,10 +11,6 @@ async function createProtectedApp(authenticationResult: AuthenticationResult) {
   await app.services.startConfirmation.setConfirmationEnabled(true);
   app.phone.store.setState({ authenticationResult });
   return app;
-}
-
-function sendStart({ clock, services }: TestApp) {
-  return runUntilSettled(clock, services.commands.sendCommand("start"));
 }
 
 function spyOnPrompt({ phone }: TestApp) {
@@ -30,7 +26,7 @@ describe("confirming start", () => {
     const app = await createConnectedApp();
     const authenticateOwner = spyOnPrompt(app);
 
-    await sendStart(app);
+    await runCommand(app, "start");
 
     expect(authenticateOwner).not.toHaveBeenCalled();
   });
@@ -38,7 +34,7 @@ describe("confirming start", () => {
   it("sends start after a confirmed prompt", async () => {
     const app = await createProtectedApp("confirmed");
 
-    await sendStart(app);
+    await runCommand(app, "start");
 
     expect(app.simulatedModule.receivedCommands).toEqual(["start"]);
   });
@@ -52,7 +48,7 @@ describe("confirming start", () => {
     async (promptResult, reason) => {
       const app = await createProtectedApp(promptResult);
 
-      const result = await sendStart(app);
+      const result = await runCommand(app, "start");
 
       expect(result).toEqual({ status: "notSent", reason });
       expect(app.simulatedModule.receivedCommands).toEqual([]);
@@ -62,7 +58,7 @@ describe("confirming start", () => {
   it("still prompts after a restart", async () => {
     const app = await restartApp(await createProtectedApp("cancelled"));
 
-    const result = await sendStart(app);
+    const result = await runCommand(app, "start");
 
     expect(result).toEqual({ status: "notSent", reason: "cancelled" });
   });
@@ -71,8 +67,8 @@ describe("confirming start", () => {
     const app = await createProtectedApp("confirmed");
     const authenticateOwner = spyOnPrompt(app);
 
-    await sendStart(app);
-    await sendStart(app);
+    await runCommand(app, "start");
+    await runCommand(app, "start");
 
     expect(authenticateOwner).toHaveBeenCalledTimes(2);
   });
@@ -82,7 +78,7 @@ describe("confirming start", () => {
     spyOnPrompt(app).mockReturnValue(new Promise(() => {}));
     void app.services.commands.sendCommand("start");
 
-    const result = await sendStart(app);
+    const result = await runCommand(app, "start");
 
     expect(result).toEqual({ status: "notSent", reason: "busy" });
   });
@@ -90,7 +86,7 @@ describe("confirming start", () => {
   it("does not prompt for stop", async () => {
     const app = await createProtectedApp("cancelled");
 
-    await runUntilSettled(app.clock, app.services.commands.sendCommand("stop"));
+    await runCommand(app, "stop");
 
     expect(app.simulatedModule.receivedCommands).toEqual(["stop"]);
   });
@@ -108,7 +104,7 @@ describe("confirming start with unreadable settings", () => {
   it("prompts on a phone with a passcode", async () => {
     const app = await createAppWithUnreadableSettings("cancelled");
 
-    const result = await sendStart(app);
+    const result = await runCommand(app, "start");
 
     expect(result).toEqual({ status: "notSent", reason: "cancelled" });
   });
@@ -116,7 +112,7 @@ describe("confirming start with unreadable settings", () => {
   it("sends start on a phone without a passcode", async () => {
     const app = await createAppWithUnreadableSettings("unavailable");
 
-    const result = await sendStart(app);
+    const result = await runCommand(app, "start");
 
     expect(result).toEqual({ status: "ok" });
   });

@@ -2,7 +2,7 @@ export const appSettings = {
   title: "App settings",
   unreadable: {
     title: "Couldn’t read your settings",
-    body: "These are the defaults, not your choices.",
+    body: "These are the defaults.",
     retryFailed: {
       title: "Still can’t read your settings",
       body: "Restart your phone, then open Fobless again.",
@@ -10,7 +10,7 @@ export const appSettings = {
   },
   notifications: {
     title: "Notifications",
-    refused: "Not allowed on this phone",
+    refused: "Permission needed",
     refusedDetail: "You’ll only see alerts in the app",
     fix: "Fix notifications",
   },
@@ -55,7 +55,7 @@ export const appSettings = {
     },
     history: {
       title: "Your cars and their history",
-      body: "Details, alerts and activity stay in the app’s database until you delete the car. Readings are erased after {{retentionDays}} days.",
+      body: "Details, alerts and activity stay in the app’s database until you delete the car. Readings are erased after {{retentionDays}} days. Your app settings are saved separately.",
     },
     positions: {
       title: "Positions",
@@ -69,9 +69,9 @@ export const appSettings = {
       title: "Google Maps",
       body: "To draw the map on Locate, Google receives the area on screen, your IP address and details of your phone and how the map is used.",
     },
-    directions: {
-      title: "Your maps app",
-      body: "“Find my car” passes the parked position to your maps app, only when you tap it.",
+    otherApps: {
+      title: "Apps you choose",
+      body: "“Find my car” passes the parked position to your maps app. “Share position” sends it, with the car’s name, where you choose.",
     },
     diagnostics: {
       title: "Sentry",

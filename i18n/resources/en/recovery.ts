@@ -1,7 +1,7 @@
 export const recovery = {
   render: {
     title: "Something went wrong",
-    body: "Fobless couldn’t show this screen. Your cars and keys are safe. If it keeps happening, close the app and open it again.",
+    body: "Fobless couldn’t show this screen. Your cars and keys are safe. If it keeps happening, restart the app.",
   },
   database: {
     title: "Couldn’t open your garage",

@@ -8,7 +8,7 @@ export const vehicleSettings = {
   },
   platePlaceholder: "Optional",
   fuelTypeHint:
-    "The default low battery limit follows the fuel type. A limit that you’ve edited stays.",
+    "This also sets the low battery limit, unless you’ve chosen your own.",
   paint: "Paint",
   paints: {
     white: "White",
