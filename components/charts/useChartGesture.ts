@@ -28,6 +28,7 @@ export function useChartGesture(onPositionChange: (x: number | null) => void) {
     return Gesture.Race(
       trackPan(
         Gesture.Pan()
+          .withTestId("chart-drag")
           .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
           .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]),
       ),

@@ -96,8 +96,8 @@ export function StatusCard({
   }
 
   const warning = getLimitWarning(t, kind, status, limit);
-  const isNeverReported =
-    getReadingValue(status, kind) === null && !series?.points.length;
+  const hasValue = getReadingValue(status, kind) !== null;
+  const hasHistory = series !== undefined && series.points.length > 0;
   return (
     <Card style={[styles.card, styles.wideCard]}>
       <View style={styles.header}>
@@ -109,10 +109,13 @@ export function StatusCard({
         {warning !== null && !selectedPoint && (
           <Tag label={warning} tone="danger" />
         )}
+        {!hasValue && !selectedPoint && (
+          <Text variant="caption" style={styles.note}>
+            {t("status.notReported")}
+          </Text>
+        )}
       </View>
-      {isNeverReported ? (
-        <Text variant="caption">{t("status.notReported")}</Text>
-      ) : (
+      {(hasValue || hasHistory) && (
         <>
           {chart}
           <TimeAxis fromAt={series?.fromAt} />
@@ -125,7 +128,13 @@ export function StatusCard({
 const styles = StyleSheet.create({
   card: { paddingBottom: Spacing.m },
   compactCard: { flex: 1 },
-  compactTexts: { flexGrow: 1, marginBottom: Spacing.xs },
+  note: { flex: 1 },
+  // The negative margin fits "15 min ago" and its tag on one line of a 360 pt screen.
+  compactTexts: {
+    flexGrow: 1,
+    marginRight: -Spacing.m,
+    marginBottom: Spacing.xs,
+  },
   compactValue: { marginTop: Spacing.xs },
   wideCard: { paddingTop: Spacing.gap },
   header: {

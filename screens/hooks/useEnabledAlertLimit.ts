@@ -1,19 +1,15 @@
-import { useStore } from "zustand";
-import { useServices } from "@/composition/ServicesProvider";
 import {
-  findAlertRule,
   getDefaultThreshold,
   type ThresholdAlertKind,
 } from "@/domain/alerts/AlertRule";
 import type { Vehicle } from "@/domain/vehicles/Vehicle";
+import { useAlertRule } from "@/screens/hooks/useAlertRule";
 
 /** Null while the rule is turned off. */
 export function useEnabledAlertLimit(
   { id, fuelType }: Vehicle,
   kind: ThresholdAlertKind,
 ): number | null {
-  return useStore(useServices().alertRules.store, ({ rules }) => {
-    const { enabled, threshold } = findAlertRule(rules, id, kind);
-    return enabled ? (threshold ?? getDefaultThreshold(kind, fuelType)) : null;
-  });
+  const { enabled, threshold } = useAlertRule(id, kind);
+  return enabled ? (threshold ?? getDefaultThreshold(kind, fuelType)) : null;
 }

@@ -54,7 +54,7 @@ export const activity = {
     yesterday: "Yesterday",
     loadFailed: {
       title: "Couldn’t load this list",
-      body: "Nothing has been lost. Try again.",
+      body: "Your phone couldn’t read it just now.",
     },
     updateFailed: "Couldn’t update this list",
     writeFailed: {

@@ -4,7 +4,7 @@ export const alerts = {
   unread: "{{label}}, unread",
   empty: {
     title: "No alerts",
-    body: "If your car needs attention, you’ll see it here.",
+    body: "If anything about your car needs your attention, you’ll see it here.",
   },
   notificationsOff: {
     title: "Notifications are off",

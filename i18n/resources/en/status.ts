@@ -7,7 +7,7 @@ export const status = {
   hot: "hot",
   now: "now",
   yesterdayAt: "yesterday {{time}}",
-  notReported: "Your car doesn’t report this.",
+  notReported: "Your car isn’t reporting this.",
   chartHint:
     "Charts fill in while your phone is in range of the car. Touch one to read it.",
   summary: {
