@@ -21,9 +21,11 @@ export function groupItemsByDay<Item extends { id: string }>(
     const isFirst = dayStartAt !== rows[index - 1]?.dayStartAt;
     const isLast = dayStartAt !== rows[index + 1]?.dayStartAt;
     const row = { type: "row", key: item.id, item, isFirst, isLast } as const;
-    return isFirst
-      ? [{ type: "heading", key: String(dayStartAt), dayStartAt }, row]
-      : [row];
+    if (!isFirst) return [row];
+    // The list anchors its scroll position by key. With a constant key at the top, a new day
+    // is inserted in view and not above it.
+    const key = index === 0 ? "newestDay" : String(dayStartAt);
+    return [{ type: "heading", key, dayStartAt }, row];
   });
 }
 

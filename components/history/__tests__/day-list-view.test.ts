@@ -29,6 +29,14 @@ describe("groupItemsByDay", () => {
     ]);
   });
 
+  it("keeps the key of the first entry when a new day is prepended", () => {
+    const [previousEntry] = groupTimes(["2026-01-14T12:00Z"]);
+
+    const [entry] = groupTimes(["2026-01-15T12:00Z", "2026-01-14T12:00Z"]);
+
+    expect(entry.key).toBe(previousEntry.key);
+  });
+
   it("keeps a 25-hour day in one card", () => {
     const entries = groupTimes(["2026-10-25T23:50Z", "2026-10-25T00:10+01:00"]);
 
