@@ -53,7 +53,7 @@ export const locate = {
     },
     approximate: {
       title: "Location is approximate",
-      body: "Turn on precise location to save where you park and find your way back.",
+      body: "Turn on precise location so Fobless can save where you park.",
     },
   },
   directionsFailed: {
