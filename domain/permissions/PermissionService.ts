@@ -29,16 +29,6 @@ interface Dependencies {
   systemSettings: SystemSettings;
 }
 
-export function selectPermissionStatus(
-  state: PermissionState,
-  kind: PermissionKind,
-): PermissionStatus | null {
-  if (kind === "notifications") return state.notifications;
-  return (
-    state.location?.[kind === "location" ? "foreground" : "background"] ?? null
-  );
-}
-
 export function isLocationAvailable({ location }: PermissionState): boolean {
   return location?.foreground === "granted" && location.isServiceEnabled;
 }
@@ -118,6 +108,9 @@ export class PermissionService {
   }
 
   private getStatus(kind: PermissionKind): PermissionStatus | null {
-    return selectPermissionStatus(this.store.getState(), kind);
+    const { location, notifications } = this.store.getState();
+    if (kind === "notifications") return notifications;
+    if (location === null) return null;
+    return kind === "location" ? location.foreground : location.background;
   }
 }
