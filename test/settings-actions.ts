@@ -16,15 +16,6 @@ export async function pressControl(
   await advanceApp(app);
 }
 
-export async function typeText(
-  app: TestApp,
-  label: string,
-  text: string,
-): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceApp(app);
-}
-
 /** Mounts `app`, by default a newly connected one, and opens Vehicle settings. */
 export async function openVehicleSettings(
   app?: ConnectedApp,

@@ -3,8 +3,8 @@ import type { PermissionStatus } from "@/domain/ports/PermissionStatus";
 import { getDeliveredNotifications, reportCarState } from "@/test/alertActions";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
-import { launchApp, type TestApp } from "@/test/launchApp";
-import { renderApp } from "@/test/render-app";
+import type { TestApp } from "@/test/launchApp";
+import { renderEmptyGarage } from "@/test/pairing-actions";
 import { pressButton } from "@/test/screen-actions";
 import {
   openAppSettings,
@@ -57,11 +57,7 @@ describe("App settings", () => {
   );
 
   it("saves a setting while there is no car", async () => {
-    const app = await launchApp();
-    await app.services.settings.updateSettings({
-      hasCompletedOnboarding: true,
-    });
-    await renderApp(app);
+    const app = await renderEmptyGarage();
     await pressButton(app, "App settings");
 
     await pressControl(app, "radio", "°F");

@@ -4,18 +4,18 @@ import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
+import { enterText } from "@/test/pairing-actions";
 import { pressButton } from "@/test/screen-actions";
 import {
   openVehicleSettings,
   pressControl,
   restartRenderedApp,
-  typeText,
 } from "@/test/settings-actions";
 import { throwStorageError } from "@/test/throwStorageError";
 
 async function saveBatteryLimit(app: ConnectedApp, limit: string) {
   await pressButton(app, "Low battery");
-  await typeText(app, "Alert below (V)", limit);
+  await enterText(app, "Alert below (V)", limit);
   await pressButton(app, "Save");
 }
 
@@ -66,7 +66,7 @@ describe("Vehicle settings: an alert's limit", () => {
     const app = await openVehicleSettings();
     await pressButton(app, "Low battery");
 
-    await typeText(app, "Alert below (V)", "1");
+    await enterText(app, "Alert below (V)", "1");
 
     expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe("Vehicle settings: an alert's limit", () => {
     await openVehicleSettings(app);
 
     await pressButton(app, "Above 113 °F");
-    await typeText(app, "Alert above (°F)", "104");
+    await enterText(app, "Alert above (°F)", "104");
     await pressButton(app, "Save");
 
     expect(

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDeliveredNotifications } from "@/test/alertActions";
 import type { ConnectedApp } from "@/test/createConnectedApp";
+import { enterText } from "@/test/pairing-actions";
 import { advanceApp } from "@/test/render-app";
 import { pressButton } from "@/test/screen-actions";
 import {
   openVehicleSettings,
   pressControl,
   restartRenderedApp,
-  typeText,
 } from "@/test/settings-actions";
 import { throwStorageError } from "@/test/throwStorageError";
 
@@ -26,7 +26,7 @@ function getVehicle({ services, vehicleId }: ConnectedApp) {
 async function editDetail(label: "Name" | "Plate", text: string) {
   const app = await openVehicleSettings();
   await pressButton(app, label);
-  await typeText(app, label, text);
+  await enterText(app, label, text);
   return app;
 }
 
@@ -77,7 +77,7 @@ describe("Vehicle settings: saving a detail", () => {
     await pressButton(app, "Save");
 
     await pressButton(app, "Plate");
-    await typeText(app, "Plate", "");
+    await enterText(app, "Plate", "");
     await pressButton(app, "Save");
 
     expect(screen.getByText("Not set")).toBeOnTheScreen();

@@ -6,9 +6,10 @@ import {
 } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
 import { runCommand } from "@/test/keyActions";
+import { enterText } from "@/test/pairing-actions";
 import { advanceApp } from "@/test/render-app";
 import { pressButton } from "@/test/screen-actions";
-import { openVehicleSettings, typeText } from "@/test/settings-actions";
+import { openVehicleSettings } from "@/test/settings-actions";
 import { throwStorageError } from "@/test/throwStorageError";
 
 /** Long enough to discover a module, or to complete the key exchange. */
@@ -136,7 +137,7 @@ describe("Vehicle settings: Pair again", () => {
     await pressButton(app, "Pair again");
     await advanceApp(app, PAIRING_STEP_MS);
     await pressButton(app, new RegExp(replacement.name));
-    await typeText(app, "Pairing code", replacement.code);
+    await enterText(app, "Pairing code", replacement.code);
     await pressButton(app, "Pair car");
     await advanceApp(app, PAIRING_STEP_MS);
 
