@@ -8,6 +8,10 @@ import {
 } from "@/infrastructure/storage/pagination";
 import { type Row, sql } from "@/infrastructure/storage/sql";
 
+interface AlertRow extends Row<Alert>, PageCursor {
+  isScheduled: number;
+}
+
 export function createAlertRepository(database: Database): AlertRepository {
   async function upsertAlert(
     alert: Alert,
@@ -27,8 +31,8 @@ export function createAlertRepository(database: Database): AlertRepository {
     saveScheduledAlert: (alert) => upsertAlert(alert, true),
 
     async listScheduledAlerts() {
-      const rows = await database.queryRows<Row<Alert>>(
-        sql`SELECT * FROM alerts WHERE isScheduled = 1`,
+      const rows = await database.queryRows<AlertRow>(
+        sql`SELECT rowid AS rowId, * FROM alerts WHERE isScheduled = 1`,
       );
       return rows.map(parseAlertRow);
     },
@@ -41,7 +45,7 @@ export function createAlertRepository(database: Database): AlertRepository {
 
     async listAlerts(cursor) {
       const { at, rowId } = cursor ?? FIRST_PAGE_CURSOR;
-      const rows = await database.queryRows<Row<Alert> & PageCursor>(sql`
+      const rows = await database.queryRows<AlertRow>(sql`
         SELECT rowid AS rowId, * FROM alerts
         WHERE isScheduled = 0 AND (at, rowid) < (${at}, ${rowId})
         ORDER BY at DESC, rowid DESC LIMIT ${PAGE_SIZE}`);
@@ -69,24 +73,7 @@ export function createAlertRepository(database: Database): AlertRepository {
   };
 }
 
-function parseAlertRow({
-  id,
-  vehicleId,
-  kind,
-  value,
-  threshold,
-  cause,
-  at,
-  read,
-}: Row<Alert>): Alert {
-  return {
-    id,
-    vehicleId,
-    kind,
-    value,
-    threshold,
-    cause,
-    at,
-    read: Boolean(read),
-  };
+function parseAlertRow(row: AlertRow): Alert {
+  const { isScheduled: _isScheduled, rowId: _rowId, ...alert } = row;
+  return { ...alert, read: Boolean(alert.read) };
 }
