@@ -17,10 +17,17 @@ export interface Segment {
 }
 
 export function splitAtGaps(points: ReadingPoint[]): Segment[] {
-  return splitPoints(
-    points,
-    (previous, next) => next.at - previous.at > MAX_READING_SPACING_MS,
-  );
+  const segments: Segment[] = [];
+  let segment: Segment | undefined;
+  for (const point of points) {
+    if (!segment || point.at - segment.last.at > MAX_READING_SPACING_MS) {
+      segment = { first: point, last: point, points: [] };
+      segments.push(segment);
+    }
+    segment.points.push(point);
+    segment.last = point;
+  }
+  return segments;
 }
 
 /** Keeps the ends, and the lowest and highest point of each bucket, so that a spike survives. */
@@ -29,14 +36,20 @@ export function downsampleSegment({
   last,
   points,
 }: Segment): ReadingPoint[] {
-  const buckets = splitPoints(
-    points,
-    (previous, next) => getBucketIndex(previous) !== getBucketIndex(next),
-  );
-  const extremes = buckets.flatMap((bucket) =>
-    findExtremes(bucket.points).sort((a, b) => a.at - b.at),
-  );
-  return [...new Set([first, ...extremes, last])];
+  const keptPoints = new Set([first, last]);
+  let lowest = first;
+  let highest = first;
+  for (const point of points) {
+    if (getBucketIndex(point) !== getBucketIndex(lowest)) {
+      keptPoints.add(lowest).add(highest);
+      lowest = point;
+      highest = point;
+    }
+    if (point.value < lowest.value) lowest = point;
+    if (point.value > highest.value) highest = point;
+  }
+  keptPoints.add(lowest).add(highest);
+  return [...keptPoints].sort((a, b) => a.at - b.at);
 }
 
 /** The lowest point, then the highest. Empty if `points` is. */
@@ -72,21 +85,4 @@ export function findNearestPoint(
 /** Counted from the epoch, so that the line keeps its shape as the time window moves. */
 function getBucketIndex({ at }: ReadingPoint): number {
   return Math.floor(at / BUCKET_DURATION_MS);
-}
-
-function splitPoints(
-  points: ReadingPoint[],
-  isBoundary: (previous: ReadingPoint, next: ReadingPoint) => boolean,
-): Segment[] {
-  const segments: Segment[] = [];
-  let segment: Segment | undefined;
-  for (const point of points) {
-    if (segment === undefined || isBoundary(segment.last, point)) {
-      segment = { first: point, last: point, points: [] };
-      segments.push(segment);
-    }
-    segment.points.push(point);
-    segment.last = point;
-  }
-  return segments;
 }

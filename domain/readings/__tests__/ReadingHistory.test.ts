@@ -26,7 +26,7 @@ async function createHistory(agesMs: number[]) {
   const history = new ReadingHistory({
     clock,
     repository: repositories.readings,
-    storage: new StorageMonitor(new RecordingCrashReporter()),
+    storage: new StorageMonitor(clock, new RecordingCrashReporter()),
   });
   const countReadings = async () =>
     (await database.queryRows(sql`SELECT id FROM readings`)).length;
