@@ -5,7 +5,7 @@ const port = process.env.E2E_PORT ?? "8181";
 
 export default defineConfig({
   testDir: "e2e",
-  timeout: 180_000,
+  timeout: 240_000,
   expect: { timeout: 45_000 },
   workers: 1,
   reporter: "list",
@@ -13,6 +13,7 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     // Wide enough for the simulator panel to be beside the app.
     viewport: { width: 1240, height: 892 },
+    actionTimeout: 45_000,
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),

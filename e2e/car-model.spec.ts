@@ -8,7 +8,11 @@ import { test } from "./support/test";
 async function startCountingDrawCalls(
   page: Page,
 ): Promise<() => Promise<number>> {
-  const counter = await page.evaluateHandle(() => {
+  const counter = await page.evaluateHandle(async () => {
+    // A new canvas draws a few frames, which can outlast the fade on a slow machine.
+    for (let index = 0; index < 5; index += 1)
+      await new Promise(requestAnimationFrame);
+
     const state = { drawCallCount: 0 };
     const { prototype } = WebGL2RenderingContext;
     const { drawElements } = prototype;
@@ -20,6 +24,8 @@ async function startCountingDrawCalls(
   });
   return () => counter.evaluate(({ drawCallCount }) => drawCallCount);
 }
+
+test.use({ shouldLoadModel: true });
 
 test("Home at rest draws no GL frames", async ({ page }) => {
   await openPairedApp(page);

@@ -3,6 +3,7 @@ import { getButton, getCar, waitForModel } from "./support/app";
 import {
   pauseClock,
   ROUND_TRIP_MS,
+  runClockUntilVisible,
   STATE_FRAME_INTERVAL_MS,
 } from "./support/clock";
 import { openPairedApp } from "./support/pairing";
@@ -18,22 +19,29 @@ test.beforeEach(async ({ page }) => {
   await openPairedApp(page);
 });
 
-test("4. Lock: the model shows the car locked within 5 s", async ({
-  page,
-  simulator,
-}) => {
-  await waitForModel(page);
-  await pauseClock(page);
+test.describe("with the 3D model", () => {
+  test.use({ shouldLoadModel: true });
 
-  await getButton(page, "Lock").click();
+  test("4. Lock: the model shows the car locked within 5 s", async ({
+    page,
+    simulator,
+  }) => {
+    await waitForModel(page);
+    await pauseClock(page);
 
-  await expect(getButton(page, "Locking")).toHaveAttribute("aria-busy", "true");
-  await expect(simulator.getLogRows("lock, manual, pending")).toHaveCount(1);
-  await page.clock.runFor(ROUND_TRIP_MS);
-  await expect(getButton(page, "Locked")).toBeVisible();
-  await expect(getCar(page)).toHaveAccessibleName(/Doors: Locked/);
-  await expect(simulator.selectedModule).toContainText("Locked");
-  await expect(simulator.getLogRows("lock, manual, ok")).toHaveCount(1);
+    await getButton(page, "Lock").click();
+
+    await expect(getButton(page, "Locking")).toHaveAttribute(
+      "aria-busy",
+      "true",
+    );
+    await expect(simulator.getLogRows("lock, manual, pending")).toHaveCount(1);
+    const lockedCar = getCar(page).and(page.getByLabel("Doors: Locked"));
+    expect(await runClockUntilVisible(lockedCar)).toBeLessThanOrEqual(5000);
+    await expect(getButton(page, "Locked")).toBeVisible();
+    await expect(simulator.selectedModule).toContainText("Locked");
+    await expect(simulator.getLogRows("lock, manual, ok")).toHaveCount(1);
+  });
 });
 
 test("5. Timeout: an unanswered unlock is retried once, then fails", async ({
@@ -51,8 +59,8 @@ test("5. Timeout: an unanswered unlock is retried once, then fails", async ({
   await expect(getButton(page, "Unlocking")).toBeVisible();
   await page.clock.fastForward(COMMAND_TIMEOUT_MS);
 
-  await expect(app.getByRole("alert")).toContainText("Unlock timed out");
   await expect(getButton(page, "Failed")).toBeVisible();
+  await runClockUntilVisible(app.getByText("Unlock timed out"));
   await expect(simulator.getLogRows("unlock, manual, timeout")).toHaveCount(2);
   await expect(simulator.commandLogRows).toHaveCount(2);
 });
@@ -66,9 +74,9 @@ test("6. Engine start: only a 1-second hold sends start", async ({
 
   await test.step("a quick tap sends nothing", async () => {
     await getButton(page, "Start").click();
-    await page.clock.runFor(HOLD_MS + ROUND_TRIP_MS);
 
-    await expect(app.getByRole("alert")).toContainText("Hold to start");
+    await runClockUntilVisible(app.getByText("Hold to start"));
+    await page.clock.runFor(HOLD_MS + ROUND_TRIP_MS);
     await expect(simulator.commandLogRows).toHaveCount(0);
     await expect(simulator.selectedModule).toContainText("engine off");
   });

@@ -1,12 +1,12 @@
 import { expect } from "@playwright/test";
 import {
   getButton,
+  loadSampleData,
   openApp,
-  openTab,
   PHONE_VIEWPORT,
   resetApp,
 } from "./support/app";
-import { openPairedApp } from "./support/pairing";
+import { completeOnboarding } from "./support/pairing";
 import { test } from "./support/test";
 
 const SECOND_TAB_NOTICE = "Fobless is open in another tab";
@@ -46,16 +46,18 @@ test("a permission changed in the panel reaches the app", async ({
   page,
   simulator,
 }) => {
-  await openPairedApp(page);
-  await openTab(page, "Locate");
+  await openApp(page);
+  await completeOnboarding(page);
+  await getButton(page, "App settings").click();
 
-  await simulator.selectOption("Location", "Blocked");
+  await simulator.selectOption("Notifications", "Blocked");
 
-  await expect(app.getByText("Location is off for Fobless")).toBeVisible();
+  await expect(app.getByText("Not allowed on this phone")).toBeVisible();
 });
 
 test("Reset app returns to a fresh install", async ({ page, simulator }) => {
-  await openPairedApp(page);
+  await openApp(page);
+  await loadSampleData(page);
 
   await resetApp(page);
 

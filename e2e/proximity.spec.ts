@@ -43,24 +43,29 @@ test("8. Proximity lock: a signal of -90 for 10 s locks the car within 12 s", as
   await expect(simulator.getLogRows("lock, proximity, ok")).toHaveCount(1);
 });
 
-test("Walk away locks the car", async ({ app, page, simulator }) => {
-  await simulator.pressButton("Walk away");
+test("a departure and a return lock and unlock the car", async ({
+  app,
+  page,
+  simulator,
+}) => {
+  await test.step("Walk away locks it", async () => {
+    await simulator.pressButton("Walk away");
+    await page.clock.runFor(DEPARTURE_MS);
 
-  await page.clock.runFor(DEPARTURE_MS);
+    await expect(simulator.selectedModule).toContainText("Locked");
+    await expect(app.getByText("Out of range", { exact: true })).toBeVisible();
+    await expect(getCar(page)).toHaveAccessibleName(
+      /Doors: Set to lock itself/,
+    );
+  });
 
-  await expect(simulator.selectedModule).toContainText("Locked");
-  await expect(app.getByText("Out of range", { exact: true })).toBeVisible();
-  await expect(getCar(page)).toHaveAccessibleName(/Doors: Set to lock itself/);
-});
+  await test.step("Walk up unlocks it", async () => {
+    await page.clock.runFor(STARTUP_GRACE_MS);
+    await simulator.pressButton("Walk up");
 
-test("Walk up unlocks the car", async ({ page, simulator }) => {
-  await simulator.pressButton("Walk away");
-  await page.clock.runFor(STARTUP_GRACE_MS + DEPARTURE_MS);
-  await expect(simulator.selectedModule).toContainText("Locked");
-
-  await simulator.pressButton("Walk up");
-
-  await expect(getCar(page)).toHaveAccessibleName(/Doors: Unlocked/);
-  await expect(simulator.selectedModule).toContainText("Unlocked");
-  await expect(simulator.getLogRows("unlock, proximity, ok")).toHaveCount(1);
+    await expect(getCar(page)).toHaveAccessibleName(/Doors: Unlocked/);
+    await expect(simulator.selectedModule).toContainText("Unlocked");
+    await expect(simulator.getLogRows("unlock, proximity, ok")).toHaveCount(1);
+    await expect(simulator.getLogRows("lock, proximity, ok")).toHaveCount(1);
+  });
 });

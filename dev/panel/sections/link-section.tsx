@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { Button, Spacing, SwitchRow } from "@/design-system";
+import { Button, Spacing, SwitchRow, Text } from "@/design-system";
 import { MIN_LINK_RSSI } from "@/dev/link/RadioEnvironment";
 import { Section } from "@/dev/panel/controls/section";
 import { StepperRow } from "@/dev/panel/controls/stepper-row";
@@ -14,21 +14,27 @@ export function LinkSection({ module }: ModuleProps) {
 
   return (
     <Section title="Link">
-      <View style={styles.buttons}>
-        <Button
-          label="Walk away"
-          icon="walk"
-          variant="secondary"
-          onPress={() => link.walkAway(module.id)}
-          style={styles.button}
-        />
-        <Button
-          label="Walk up"
-          icon="car"
-          variant="secondary"
-          onPress={() => link.walkUp(module.id)}
-          style={styles.button}
-        />
+      <View style={styles.walk}>
+        <View style={styles.buttons}>
+          <Button
+            label="Walk away"
+            icon="walk"
+            variant="secondary"
+            onPress={() => link.walkAway(module.id)}
+            style={styles.button}
+          />
+          <Button
+            label="Walk up"
+            icon="car"
+            variant="secondary"
+            onPress={() => link.walkUp(module.id)}
+            style={styles.button}
+          />
+        </View>
+        <Text variant="caption">
+          With proximity on, stay away for 10 s and the car locks. It unlocks on
+          your return, unless the app started less than 40 s ago.
+        </Text>
       </View>
       <StepperRow
         title="Signal"
@@ -55,6 +61,7 @@ export function LinkSection({ module }: ModuleProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: Spacing.gap, padding: Spacing.gap },
+  walk: { gap: Spacing.gap, padding: Spacing.l },
+  buttons: { flexDirection: "row", gap: Spacing.gap },
   button: { flex: 1 },
 });
