@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { CalibrationContent } from "@/components/proximity/calibration-content";
-import { Screen, StepProgress } from "@/design-system";
+import { ConfirmSheet, Screen, StepProgress } from "@/design-system";
 import { CalibrationActions } from "@/screens/calibration/calibration-actions";
-import { LeaveConfirmation } from "@/screens/calibration/leave-confirmation";
 import { useActiveVehicle } from "@/screens/hooks/useActiveVehicle";
 import { useCalibration } from "@/screens/hooks/useCalibration";
+import { useLeaveConfirmation } from "@/screens/hooks/useLeaveConfirmation";
 import { BackHeader } from "@/screens/shared/back-header";
 
 const STEP_PROGRESS = {
@@ -17,6 +17,7 @@ export function CalibrationScreen() {
   const { id, paint } = useActiveVehicle();
   const calibration = useCalibration(id);
   const { state, hasUnsavedProgress } = calibration;
+  const leaveConfirmation = useLeaveConfirmation(hasUnsavedProgress);
   const progress = "step" in state ? STEP_PROGRESS[state.step] : null;
 
   return (
@@ -32,7 +33,15 @@ export function CalibrationScreen() {
         />
       )}
       <CalibrationContent state={state} paint={paint} />
-      <LeaveConfirmation isRequired={hasUnsavedProgress} />
+      <ConfirmSheet
+        {...leaveConfirmation}
+        icon="tune-variant"
+        tone="warning"
+        title={t("calibration.discard.title")}
+        body={t("calibration.discard.body")}
+        confirmLabel={t("calibration.discard.confirm")}
+        cancelLabel={t("calibration.discard.cancel")}
+      />
     </Screen>
   );
 }

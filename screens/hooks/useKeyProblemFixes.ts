@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useServices } from "@/composition/ServicesProvider";
 import type { PermissionKind } from "@/domain/permissions/PermissionService";
 import type { SettingsPage } from "@/domain/ports/SystemSettings";
-import type { KeyProblem } from "@/domain/proximity/keyCheck";
+import type { KeyProblem } from "@/domain/proximity/runKeyCheck";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
 
 /** The handler of each problem's "Fix" button, or null if nothing can fix it. */

@@ -1,5 +1,5 @@
 import { useFormik } from "formik";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { useServices } from "@/composition/ServicesProvider";
 import { useTimeout } from "@/design-system";
@@ -16,6 +16,9 @@ export function useThresholdForm({ id, unlockRssi, lockRssi }: Vehicle) {
   const { vehicles } = useServices();
   const awaitSave = useErrorToast("saveFailed");
   const isVisible = useIsScreenVisible();
+  // A gap that is too small invalidates both fields, but only this one shows the error.
+  const [lastChangedName, setLastChangedName] =
+    useState<keyof ProximityThresholds>();
   const savedValues = { unlockRssi, lockRssi };
   const form = useFormik<ProximityThresholds>({
     initialValues: savedValues,
@@ -46,10 +49,9 @@ export function useThresholdForm({ id, unlockRssi, lockRssi }: Vehicle) {
     return {
       name,
       rssi: form.values[name],
-      hasError: Boolean(form.touched[name] && form.errors[name]),
+      hasError: name === lastChangedName && name in form.errors,
       onChange: (rssi: number) => {
-        // Replaces `touched`, so that only the field changed last shows the error.
-        void form.setTouched({ [name]: true }, false);
+        setLastChangedName(name);
         void form.setFieldValue(name, rssi);
         saveTimeout.start(SAVE_DELAY_MS);
       },

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useServices } from "@/composition/ServicesProvider";
 import { Banner, Button, Sheet } from "@/design-system";
 import { EXCLUSION_RADIUS_M } from "@/domain/proximity/ExclusionZoneMonitor";
-import { findPositionProblem } from "@/domain/proximity/keyCheck";
+import { findPositionProblem } from "@/domain/proximity/runKeyCheck";
 import { useKeyProblemFixes } from "@/screens/hooks/useKeyProblemFixes";
 import { useZoneCapture } from "@/screens/hooks/useZoneCapture";
 

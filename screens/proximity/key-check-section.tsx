@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useServices } from "@/composition/ServicesProvider";
 import { Icon, Row, RowGroup, SectionLabel, TextButton } from "@/design-system";
-import { type KeyProblem, runKeyCheck } from "@/domain/proximity/keyCheck";
+import { type KeyProblem, runKeyCheck } from "@/domain/proximity/runKeyCheck";
 import type { Vehicle } from "@/domain/vehicles/Vehicle";
 import { useIsKeyMissing } from "@/screens/hooks/useIsKeyMissing";
 import { useKeyProblemFixes } from "@/screens/hooks/useKeyProblemFixes";

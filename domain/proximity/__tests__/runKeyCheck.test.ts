@@ -4,7 +4,7 @@ import {
   type KeyConditions,
   type KeyProblem,
   runKeyCheck,
-} from "@/domain/proximity/keyCheck";
+} from "@/domain/proximity/runKeyCheck";
 
 const FULL_ACCESS: LocationAccess = {
   foreground: "granted",

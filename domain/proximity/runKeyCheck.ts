@@ -1,3 +1,7 @@
+import {
+  findLocationProblem,
+  type LocationProblem,
+} from "@/domain/parking/findLocationProblem";
 import type { PermissionState } from "@/domain/permissions/PermissionService";
 import type { LocationAccess } from "@/domain/ports/LocationProvider";
 import type { BluetoothState } from "@/domain/ports/ModuleLink";
@@ -9,8 +13,13 @@ const BLUETOOTH_PROBLEMS = {
   unsupported: "bluetoothUnsupported",
 } as const;
 
-type PositionProblem =
-  "locationOff" | "locationRefused" | "locationApproximate";
+const POSITION_PROBLEMS = {
+  serviceOff: "locationOff",
+  refused: "locationRefused",
+  approximate: "locationApproximate",
+} as const;
+
+type PositionProblem = (typeof POSITION_PROBLEMS)[LocationProblem];
 
 export type KeyProblem =
   | NonNullable<(typeof BLUETOOTH_PROBLEMS)[BluetoothState]>
@@ -62,10 +71,8 @@ export function runKeyCheck(conditions: KeyConditions): KeyCheckResult {
 export function findPositionProblem(
   access: LocationAccess | null,
 ): PositionProblem | null {
-  if (access === null) return null;
-  if (!access.isServiceEnabled) return "locationOff";
-  if (access.foreground !== "granted") return "locationRefused";
-  return access.isPrecise ? null : "locationApproximate";
+  const problem = findLocationProblem(access);
+  return problem && POSITION_PROBLEMS[problem];
 }
 
 /** The OS offers background access only after foreground access. */
