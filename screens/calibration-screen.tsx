@@ -4,7 +4,6 @@ import { ConfirmSheet, Screen, StepProgress } from "@/design-system";
 import { CalibrationActions } from "@/screens/calibration/calibration-actions";
 import { useActiveVehicle } from "@/screens/hooks/useActiveVehicle";
 import { useCalibration } from "@/screens/hooks/useCalibration";
-import { useLeaveConfirmation } from "@/screens/hooks/useLeaveConfirmation";
 import { BackHeader } from "@/screens/shared/back-header";
 
 const STEP_PROGRESS = {
@@ -16,8 +15,7 @@ export function CalibrationScreen() {
   const { t } = useTranslation();
   const { id, paint } = useActiveVehicle();
   const calibration = useCalibration(id);
-  const { state, hasUnsavedProgress } = calibration;
-  const leaveConfirmation = useLeaveConfirmation(hasUnsavedProgress);
+  const { state, leaveSheetProps } = calibration;
   const progress = "step" in state ? STEP_PROGRESS[state.step] : null;
 
   return (
@@ -34,7 +32,7 @@ export function CalibrationScreen() {
       )}
       <CalibrationContent state={state} paint={paint} />
       <ConfirmSheet
-        {...leaveConfirmation}
+        {...leaveSheetProps}
         icon="tune-variant"
         tone="warning"
         title={t("calibration.discard.title")}

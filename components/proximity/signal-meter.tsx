@@ -42,7 +42,7 @@ export function SignalMeter(reading: SignalReading) {
       </View>
       <Metric
         value={rssi === null ? t("common.unknownValue") : formatRssi(rssi)}
-        unit={t("proximity.signal.unit")}
+        unit={rssi === null ? undefined : t("proximity.signal.unit")}
       />
       <View aria-hidden>
         <View style={styles.track}>

@@ -14,5 +14,7 @@ export function isProximityActive(
 export function isProximityPermitted(
   locationAccess: LocationAccess | null,
 ): boolean {
-  return locationAccess === null || locationAccess.background === "granted";
+  if (locationAccess === null) return true;
+  const { foreground, background } = locationAccess;
+  return foreground === "granted" && background === "granted";
 }

@@ -56,7 +56,7 @@ describe("CalibrationScreen", () => {
 
   it.each([
     ["Couldn’t tell near from far", -75],
-    ["Lost touch with the car", RSSI.outOfRange],
+    ["Connection lost", RSSI.outOfRange],
   ])("suggests another pocket with “%s”", async (title, farRssi) => {
     const app = await openCalibrationScreen();
 
@@ -72,7 +72,7 @@ describe("CalibrationScreen", () => {
 
     await pressButton(app, "Retry");
 
-    expect(screen.getByText("Stand at the driver’s door")).toBeOnTheScreen();
+    expect(screen.getByText("Stand at the door")).toBeOnTheScreen();
   });
 
   it("cannot start out of range", async () => {

@@ -66,7 +66,7 @@ describe("the proximity switch", () => {
 
       await pressButton(app, "Turn on and calibrate");
 
-      expect(screen.getByText("Stand at the driver’s door")).toBeOnTheScreen();
+      expect(screen.getByText("Stand at the door")).toBeOnTheScreen();
     });
 
     it("reports a failed save", async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -8,6 +7,7 @@ import { isCalibrationInProgress } from "@/domain/proximity/CalibrationSession";
 import type { ProximityThresholds } from "@/domain/vehicles/Vehicle";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
 import { useIsScreenVisible } from "@/screens/hooks/useIsScreenVisible";
+import { useLeaveConfirmation } from "@/screens/hooks/useLeaveConfirmation";
 
 export type Calibration = ReturnType<typeof useCalibration>;
 
@@ -15,23 +15,19 @@ export type Calibration = ReturnType<typeof useCalibration>;
 export function useCalibration(vehicleId: string) {
   const { t } = useTranslation();
   const { createCalibrationSession, vehicles } = useServices();
-  const navigation = useNavigation();
   const { showToast } = useToast();
   const awaitSave = useErrorToast("saveFailed");
   const isVisible = useIsScreenVisible();
   const [session] = useState(createCalibrationSession);
-  const [isSaved, setIsSaved] = useState(false);
   const state = useStore(session.store);
+  const { sheetProps, leaveWithoutConfirmation } = useLeaveConfirmation(
+    isCalibrationInProgress(state) || state.phase === "succeeded",
+  );
 
   // A session suspends auto-lock, so it must not stay active in the background.
   useEffect(() => {
     if (isVisible) return session.resumeSession();
   }, [isVisible, session]);
-
-  // An effect, so that the screen has rendered without `hasUnsavedProgress` before it is removed.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   async function saveThresholds(thresholds: ProximityThresholds) {
     if (!(await awaitSave(vehicles.updateVehicle(vehicleId, thresholds))))
@@ -41,15 +37,8 @@ export function useCalibration(vehicleId: string) {
       icon: "check-circle",
       tone: "success",
     });
-    setIsSaved(true);
+    leaveWithoutConfirmation();
   }
 
-  const hasProgress =
-    isCalibrationInProgress(state) || state.phase === "succeeded";
-  return {
-    session,
-    state,
-    hasUnsavedProgress: hasProgress && !isSaved,
-    saveThresholds,
-  };
+  return { session, state, leaveSheetProps: sheetProps, saveThresholds };
 }

@@ -3,17 +3,27 @@ import {
   useNavigation,
   usePreventRemove,
 } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
-/** While `isRequired`, blocks the screen's removal. Returns the props of the `ConfirmSheet` that asks. */
+/** While `isRequired`, blocks the screen's removal until a `ConfirmSheet` with `sheetProps` is confirmed. */
 export function useLeaveConfirmation(isRequired: boolean) {
   const navigation = useNavigation();
   const [action, setAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isRequired, ({ data }) => setAction(data.action));
+  const isBypassedRef = useRef(false);
+  usePreventRemove(isRequired, ({ data }) => {
+    if (isBypassedRef.current) navigation.dispatch(data.action);
+    else setAction(data.action);
+  });
 
-  return {
+  function leaveWithoutConfirmation() {
+    isBypassedRef.current = true;
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const sheetProps = {
     visible: action !== null,
     onConfirm: () => action && navigation.dispatch(action),
     onCancel: () => setAction(null),
   };
+  return { sheetProps, leaveWithoutConfirmation };
 }

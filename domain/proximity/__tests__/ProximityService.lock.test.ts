@@ -115,16 +115,19 @@ describe("the module's lock after link loss", () => {
 });
 
 describe.each(["weak", "outOfRange"] as const)("a departure (%s)", (level) => {
-  it("does not lock without background location", async () => {
-    const app = await createProximityApp();
-    app.phone.setPermission("backgroundLocation", "blocked");
-    await app.services.permissions.refreshPermissions();
-    await app.clock.advanceTime(SETTLE_MS);
+  it.each(["location", "backgroundLocation"] as const)(
+    "does not lock without the %s permission",
+    async (permission) => {
+      const app = await createProximityApp();
+      app.phone.setPermission(permission, "blocked");
+      await app.services.permissions.refreshPermissions();
+      await app.clock.advanceTime(SETTLE_MS);
 
-    await holdSignal(app, RSSI[level], MINUTE_MS);
+      await holdSignal(app, RSSI[level], MINUTE_MS);
 
-    expect(app.simulatedModule.car.locked).toBe(false);
-  });
+      expect(app.simulatedModule.car.locked).toBe(false);
+    },
+  );
 
   it("raises no alert when the car locks", async () => {
     const app = await createProximityApp();

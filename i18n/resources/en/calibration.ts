@@ -17,8 +17,8 @@ export const calibration = {
   steps: {
     door: {
       ready: {
-        title: "Stand at the driver’s door",
-        body: "Face the door. After you start, put your phone where you usually carry it, with the screen left on.",
+        title: "Stand at the door",
+        body: "Face the driver’s door. After you start, put your phone where you usually carry it, with the screen left on.",
       },
       preparing: {
         title: "Put your phone away",
@@ -26,13 +26,13 @@ export const calibration = {
       },
       measuring: {
         title: "Keep facing the door",
-        body: "Stand still until your phone buzzes again.",
+        body: "Stand still until your phone buzzes again, then take it out.",
       },
     },
     far: {
       ready: {
-        title: "Now walk 10 metres away",
-        body: "That’s about 13 steps. Start when you’re there, put your phone away, and turn once on the spot.",
+        title: "Walk 10 metres away",
+        body: "That’s about 13 steps. Start when you’re there, put your phone away again, and make one slow turn on the spot.",
       },
       preparing: {
         title: "Put your phone away",
@@ -46,7 +46,7 @@ export const calibration = {
   },
   result: {
     title: "Calibrated",
-    body: "These levels suit your phone, your car and the way you carry your phone.",
+    body: "These suit your phone and car.",
     saved: "Calibration saved",
   },
   failures: {
@@ -55,7 +55,7 @@ export const calibration = {
       body: "The signal at the door was too weak to unlock the car safely. Try another pocket, such as a front one.",
     },
     linkLost: {
-      title: "Lost touch with the car",
+      title: "Connection lost",
       body: "The link dropped before measuring finished. Go back to the car and try another pocket.",
     },
     interrupted: {
@@ -65,7 +65,7 @@ export const calibration = {
   },
   discard: {
     title: "Leave calibration?",
-    body: "Nothing has been saved. Your levels stay as they were.",
+    body: "Your unlock and lock levels won’t change.",
     confirm: "Leave",
     cancel: "Stay",
   },

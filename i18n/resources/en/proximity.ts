@@ -14,7 +14,7 @@ export const proximity = {
     allow: "Allow location",
     refused: {
       title: "Proximity stays off",
-      body: "You can allow location all the time in Settings.",
+      body: "You can allow it in your phone’s settings.",
     },
   },
   confirmationStep: {
@@ -34,7 +34,7 @@ export const proximity = {
     positionRequired: "It’s needed to save this place.",
     noFix: {
       title: "Couldn’t find your position",
-      body: "Move next to a window or step outside, then try again.",
+      body: "Try again by a window or outside.",
     },
     removal: {
       title: "Unlock at home too?",
@@ -60,15 +60,15 @@ export const proximity = {
       label: "Unlock above",
       decrement: "Unlock further from the car",
       increment: "Unlock closer to the car",
-      error: "Keep this more than 10 above the lock level.",
+      error: "Too close to the lock level.",
     },
     lockRssi: {
       label: "Lock below",
       decrement: "Lock further from the car",
       increment: "Lock closer to the car",
-      error: "Keep this more than 10 below the unlock level.",
+      error: "Too close to the unlock level.",
     },
-    notSaved: "Not saved yet.",
+    notSaved: "Not saved until they’re more than 10 apart.",
   },
   calibrate: {
     title: "Calibrate",
@@ -109,15 +109,15 @@ export const proximity = {
       body: "Your phone can’t tell when you’re home",
     },
     backgroundLocationRefused: {
-      title: "Location isn’t always allowed",
-      body: "Your key needs it in your pocket",
+      title: "Location is limited",
+      body: "Your key needs it all the time",
     },
     batteryOptimised: {
       title: "Battery saving is on",
       body: "It can stop your key in your pocket",
     },
     notificationsRefused: {
-      title: "Notifications aren’t allowed",
+      title: "Notifications are blocked",
       body: "You won’t hear if the car can’t lock",
     },
     notificationsDisabled: {
@@ -131,7 +131,7 @@ export const proximity = {
       title: "If you close Fobless",
       ios: "Swiping it away stops your key until you open it again.",
       android:
-        "Force stop ends your key until you open it again. On some phones, so does swiping it away.",
+        "After a force stop, or a swipe on some phones, open it to restart your key.",
     },
     reboot: {
       title: "If your phone restarts",
