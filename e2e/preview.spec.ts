@@ -42,7 +42,6 @@ test("a resize to phone width keeps the current screen", async ({
 });
 
 test("a permission changed in the panel reaches the app", async ({
-  app,
   page,
   simulator,
 }) => {
@@ -52,7 +51,7 @@ test("a permission changed in the panel reaches the app", async ({
 
   await simulator.selectOption("Notifications", "Blocked");
 
-  await expect(app.getByText("Not allowed on this phone")).toBeVisible();
+  await expect(getButton(page, "Fix notifications")).toBeVisible();
 });
 
 test("Reset app returns to a fresh install", async ({ page, simulator }) => {

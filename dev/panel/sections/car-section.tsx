@@ -3,37 +3,36 @@ import { SwitchRow } from "@/design-system";
 import { Section } from "@/dev/panel/controls/section";
 import type { ModuleProps } from "@/dev/panel/ModuleProps";
 
+const SWITCHES = [
+  {
+    field: "ignitionOn",
+    icon: "key-variant",
+    title: "Ignition",
+    subtitle: "Pairing needs ignition power",
+  },
+  { field: "engineOn", icon: "engine", title: "Engine" },
+  { field: "locked", icon: "lock", title: "Locked" },
+  {
+    field: "doorsOpen",
+    icon: "car-door",
+    title: "Door open",
+    subtitle: "The car refuses to lock",
+  },
+] as const;
+
 export function CarSection({ module }: ModuleProps) {
   const car = useStore(module.store, (state) => state.car);
 
   return (
     <Section title="Car">
-      <SwitchRow
-        icon="key-variant"
-        title="Ignition"
-        subtitle="Pairing needs ignition power"
-        value={car.ignitionOn}
-        onChange={(ignitionOn) => module.updateCar({ ignitionOn })}
-      />
-      <SwitchRow
-        icon="engine"
-        title="Engine"
-        value={car.engineOn}
-        onChange={(engineOn) => module.updateCar({ engineOn })}
-      />
-      <SwitchRow
-        icon="lock"
-        title="Locked"
-        value={car.locked}
-        onChange={(locked) => module.updateCar({ locked })}
-      />
-      <SwitchRow
-        icon="car-door"
-        title="Door open"
-        subtitle="The car refuses to lock"
-        value={car.doorsOpen}
-        onChange={(doorsOpen) => module.updateCar({ doorsOpen })}
-      />
+      {SWITCHES.map(({ field, ...row }) => (
+        <SwitchRow
+          key={field}
+          {...row}
+          value={car[field]}
+          onChange={(value) => module.updateCar({ [field]: value })}
+        />
+      ))}
       <SwitchRow
         icon="car-shift-pattern"
         title="Not in park"
