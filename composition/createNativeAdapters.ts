@@ -77,8 +77,8 @@ export function createNativeAdapters(t: TFunction): Adapters {
       platform: appInfo.platform,
       channelName: t("system.alertChannelName"),
     }),
-    settingsStorage: createSettingsStorage(),
-    sqlDriver: createExpoSqlDriver(),
+    settingsStorage: createSettingsStorage("fobless.settings"),
+    sqlDriver: createExpoSqlDriver("fobless.db"),
     systemSettings: createSystemSettings(),
   };
 }

@@ -1,5 +1,6 @@
 import type { Adapters } from "@/composition/Adapters";
 import type { Simulator } from "@/dev/launch/loadSimulator";
+import { getStorageKey } from "@/dev/launch/storageNames";
 import { readAppConfig } from "@/infrastructure/device/readAppConfig";
 import { createSettingsStorage } from "@/infrastructure/settings/createSettingsStorage";
 
@@ -21,7 +22,7 @@ export function createDevAdapters({
     crypto,
     keyStore: storage.keyStore,
     link,
-    settingsStorage: createSettingsStorage(),
+    settingsStorage: createSettingsStorage(getStorageKey("settings")),
     sqlDriver: storage.sqlDriver,
   };
 }

@@ -8,6 +8,7 @@ import { createDevKeyStore } from "@/dev/launch/createDevKeyStore";
 import { loadSimulator, type Simulator } from "@/dev/launch/loadSimulator";
 import { applyPendingReset } from "@/dev/launch/resetApp";
 import { StorageInspector } from "@/dev/launch/StorageInspector";
+import { DATABASE_NAME } from "@/dev/launch/storageNames";
 import { insertSampleData } from "@/dev/sample/insertSampleData";
 import { createExpoSqlDriver } from "@/infrastructure/storage/createExpoSqlDriver";
 
@@ -31,7 +32,7 @@ export function launchPreview(t: TFunction): StoreApi<LaunchState> {
 
   async function startServices(): Promise<void> {
     const storage = new StorageInspector(
-      createExpoSqlDriver(),
+      createExpoSqlDriver(DATABASE_NAME),
       createDevKeyStore(),
     );
     const initialData = await applyPendingReset(storage.sqlDriver);

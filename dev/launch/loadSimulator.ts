@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { StoreApi } from "zustand/vanilla";
 import { createNobleCryptoProvider } from "@/dev/crypto/createNobleCryptoProvider";
 import type { StorageInspector } from "@/dev/launch/StorageInspector";
+import { getStorageKey } from "@/dev/launch/storageNames";
 import type { RadioState } from "@/dev/link/RadioEnvironment";
 import { SimulatedLink } from "@/dev/link/SimulatedLink";
 import type { ModuleState } from "@/dev/module/ModuleState";
@@ -80,8 +81,4 @@ function persistStore<State>(name: string, store: StoreApi<State>): void {
   store.subscribe((state) => {
     void AsyncStorage.setItem(getStorageKey(name), JSON.stringify(state));
   });
-}
-
-function getStorageKey(name: string): string {
-  return `simulator.${name}`;
 }

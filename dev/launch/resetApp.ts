@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { reloadAppAsync } from "expo";
+import { getStorageKey, STORAGE_KEY_PREFIX } from "@/dev/launch/storageNames";
 import type { SqlDriver } from "@/infrastructure/storage/SqlDriver";
 
-const PENDING_RESET_KEY = "simulator.pendingReset";
+const PENDING_RESET_KEY = getStorageKey("pendingReset");
 
 type InitialData = "empty" | "sample";
 
@@ -19,6 +20,9 @@ export async function applyPendingReset(
   const initialData = await AsyncStorage.getItem(PENDING_RESET_KEY);
   if (initialData === null) return null;
   await sqlDriver.deleteDatabase();
-  await AsyncStorage.clear();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)),
+  );
   return initialData === "sample" ? "sample" : "empty";
 }

@@ -1,13 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import type { SqlDriver } from "@/infrastructure/storage/SqlDriver";
 
-const DATABASE_NAME = "fobless.db";
 /** `deleteDatabaseAsync` deletes only the file that it is given. */
-const DATABASE_FILE_NAMES = [
-  `${DATABASE_NAME}-wal`,
-  `${DATABASE_NAME}-shm`,
-  DATABASE_NAME,
-];
+const FILE_SUFFIXES = ["-wal", "-shm", ""];
 
 /** On iOS all deletion errors share one code, so only the message identifies this one. */
 function isMissingFileError(error: unknown): boolean {
@@ -22,12 +17,12 @@ async function deleteFileIfPresent(fileName: string): Promise<void> {
   }
 }
 
-export function createExpoSqlDriver(): SqlDriver {
+export function createExpoSqlDriver(databaseName: string): SqlDriver {
   return {
-    openConnection: () => openDatabaseAsync(DATABASE_NAME),
+    openConnection: () => openDatabaseAsync(databaseName),
     async deleteDatabase() {
-      for (const fileName of DATABASE_FILE_NAMES) {
-        await deleteFileIfPresent(fileName);
+      for (const suffix of FILE_SUFFIXES) {
+        await deleteFileIfPresent(databaseName + suffix);
       }
     },
   };
