@@ -11,3 +11,7 @@ declare module "*.webp" {
   const assetId: number;
   export default assetId;
 }
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,9 +1,9 @@
-import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { TextStyle } from "react-native";
+import type { ICON_GLYPHS } from "@/design-system/iconGlyphs";
 
 // This module imports only types, so pure functions and Vitest can load it.
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_GLYPHS;
 
 export const Colors = {
   background: "#101214",

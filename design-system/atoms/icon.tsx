@@ -1,4 +1,4 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { IconSet } from "@/design-system/icon-set";
 import {
   type ColorName,
   Colors,
@@ -10,12 +10,5 @@ type IconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** Decorative: the enclosing control or the adjacent text carries the label. */
 export function Icon({ name, size = Sizes.icon, color = "text" }: IconProps) {
-  return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={Colors[color]}
-    />
-  );
+  return <IconSet aria-hidden name={name} size={size} color={Colors[color]} />;
 }
