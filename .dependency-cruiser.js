@@ -91,7 +91,7 @@ module.exports = {
       name: "design-system-barrel",
       severity: "error",
       from: { pathNot: "^design-system/" },
-      to: { path: "^design-system/(atoms|molecules)/" },
+      to: { path: "^design-system/(atoms|hooks|molecules|overlay)/" },
     },
     {
       name: "no-circular",

@@ -21,6 +21,8 @@ export { Tag } from "./atoms/tag";
 export { Text } from "./atoms/text";
 export { TextButton } from "./atoms/text-button";
 export { Fonts } from "./fonts";
+export { useAnnouncement } from "./hooks/useAnnouncement";
+export { useHardwareBack } from "./hooks/useHardwareBack";
 export { useSafeAreaPadding } from "./hooks/useSafeAreaPadding";
 export { useTimeout } from "./hooks/useTimeout";
 export { Banner } from "./molecules/banner";

@@ -3,9 +3,8 @@ import { PermissionPage } from "@/components/onboarding/permission-page";
 import { UnsupportedPhonePage } from "@/components/onboarding/unsupported-phone-page";
 import { WelcomePage } from "@/components/onboarding/welcome-page";
 import { useServices } from "@/composition/ServicesProvider";
-import { Button, Sheet } from "@/design-system";
+import { Button, Sheet, useHardwareBack } from "@/design-system";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
-import { useHardwareBack } from "@/screens/hooks/useHardwareBack";
 import { useOnboarding } from "@/screens/hooks/useOnboarding";
 import type { StackScreenProps } from "@/screens/routes";
 

@@ -62,10 +62,10 @@ export function FormSheet({
       <ConfirmSheet
         visible={isConfirmingDiscard}
         tone="danger"
-        title={t("vehicleSettings.discard.title")}
-        body={t("vehicleSettings.discard.body")}
-        confirmLabel={t("vehicleSettings.discard.confirm")}
-        cancelLabel={t("vehicleSettings.discard.cancel")}
+        title={t("common.discard.title")}
+        body={t("common.discard.body")}
+        confirmLabel={t("common.discard.confirm")}
+        cancelLabel={t("common.discard.cancel")}
         onConfirm={discardChanges}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

@@ -10,8 +10,8 @@ import {
   Spacing,
   StepProgress,
   Text,
+  useAnnouncement,
 } from "@/design-system";
-import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
 import {
   PERMISSION_STEPS,
   type PermissionStep,

@@ -1,18 +1,12 @@
-import { type ReactNode, useEffect, useEffectEvent } from "react";
-import {
-  BackHandler,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import type { ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { IconTile } from "@/design-system/atoms/icon-tile";
 import { Text } from "@/design-system/atoms/text";
 import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
+import { useHardwareBack } from "@/design-system/hooks/useHardwareBack";
 import { useSafeAreaPadding } from "@/design-system/hooks/useSafeAreaPadding";
 import { useSheetMotion } from "@/design-system/overlay/useSheetMotion";
 import {
@@ -45,7 +39,11 @@ export function SheetPanel({
 }: SheetProps) {
   const padding = useSafeAreaPadding();
   const motion = useSheetMotion(visible, onClose);
-  useAndroidBack(visible, onClose);
+  // A blocking sheet also consumes the press, so that it cannot pop the screen below.
+  useHardwareBack(() => {
+    onClose?.();
+    return true;
+  }, visible);
   useAnnouncement(title);
 
   // `height` is a translation: it is negative while the keyboard is open.
@@ -95,24 +93,6 @@ export function SheetPanel({
       </Animated.View>
     </View>
   );
-}
-
-/** Consumes the back button while `enabled`, so the screen below does not navigate. */
-function useAndroidBack(enabled: boolean, onBack?: () => void) {
-  // BackHandler calls the newest listener first, so a new `onBack` must not resubscribe.
-  const handleBack = useEffectEvent(() => {
-    onBack?.();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!enabled || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      handleBack,
-    );
-    return () => subscription.remove();
-  }, [enabled]);
 }
 
 const styles = StyleSheet.create({

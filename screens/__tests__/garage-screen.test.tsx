@@ -8,13 +8,6 @@ import { runUntilSettled } from "@/test/runUntilSettled";
 import { pressButton } from "@/test/screen-actions";
 import { failKeyStoreMethod, failSqlStatements } from "@/test/storageFaults";
 
-// Metro resolves this source. Jest would take the CommonJS build, whose callbacks Babel cannot turn into worklets.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual(
-    "react-native-gesture-handler/src/components/ReanimatedSwipeable",
-  ),
-);
-
 async function renderGarage(app: TestApp): Promise<void> {
   await renderApp(app);
   fireEvent.press(screen.getByRole("tab", { name: "Garage" }));

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { FormSheet } from "@/components/forms/form-sheet";
 import { NoteButton } from "@/components/locate/note-button";
-import { FormSheet } from "@/components/settings/form-sheet";
 import { useServices } from "@/composition/ServicesProvider";
 import { TextField } from "@/design-system";
 import { MAX_NOTE_LENGTH, noteSchema } from "@/domain/parking/noteSchema";

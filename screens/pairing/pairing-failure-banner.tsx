@@ -5,8 +5,7 @@ import {
   getFailureBanner,
 } from "@/components/pairing/pairing-form-view";
 import { useServices } from "@/composition/ServicesProvider";
-import { Banner } from "@/design-system";
-import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
+import { Banner, useAnnouncement } from "@/design-system";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
 
 export function PairingFailureBanner({ reason }: { reason: BannerReason }) {

@@ -6,8 +6,7 @@ import {
   type ScanProblem,
 } from "@/components/pairing/scan-problem-view";
 import { useServices } from "@/composition/ServicesProvider";
-import { Button, EmptyState, Screen } from "@/design-system";
-import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
+import { Button, EmptyState, Screen, useAnnouncement } from "@/design-system";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
 
 interface ScanProblemPageProps {

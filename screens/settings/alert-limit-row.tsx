@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { FormSheet } from "@/components/forms/form-sheet";
 import { AlertLimitFields } from "@/components/settings/alert-limit-fields";
 import { getLimitRowView } from "@/components/settings/alert-limit-view";
-import { FormSheet } from "@/components/settings/form-sheet";
 import { useServices } from "@/composition/ServicesProvider";
 import { Row } from "@/design-system";
 import type { ThresholdAlertKind } from "@/domain/alerts/AlertRule";

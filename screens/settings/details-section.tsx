@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FormSheet } from "@/components/settings/form-sheet";
+import { FormSheet } from "@/components/forms/form-sheet";
 import { PaintPicker } from "@/components/settings/paint-picker";
 import { VehicleDetailField } from "@/components/settings/vehicle-detail-field";
 import { useServices } from "@/composition/ServicesProvider";

@@ -10,6 +10,12 @@ export const common = {
   retry: "Retry",
   save: "Save",
   unknownValue: "–",
+  discard: {
+    title: "Discard your changes?",
+    body: "They haven’t been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
   saveFailed: {
     title: "Couldn’t save that",
     body: "Check that your phone has free space, then try again.",

@@ -45,7 +45,7 @@ export const home = {
     },
     storageFailed: {
       title: "History isn’t being saved",
-      body: "Your key still works. Free up some space.",
+      body: "Your key still works. Free up space. If this stays, reinstall Fobless and pair again.",
     },
   },
 } as const;

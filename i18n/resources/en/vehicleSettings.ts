@@ -64,12 +64,6 @@ export const vehicleSettings = {
       outOfRange: "Enter a limit from {{min}} to {{max}}.",
     },
   },
-  discard: {
-    title: "Discard your changes?",
-    body: "They haven’t been saved.",
-    confirm: "Discard",
-    cancel: "Keep editing",
-  },
   unpair: {
     action: "Unpair car",
     title: "Unpair {{name}}?",
