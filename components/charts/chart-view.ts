@@ -29,7 +29,7 @@ const MIN_VALUE_RANGES: Record<ReadingKind, [number, number]> = {
   locked: [0, 1],
 };
 
-export interface ChartOptions {
+interface ChartOptions {
   width: number;
   height: number;
   /** The alert limit, in the unit of the readings. */

@@ -4,7 +4,7 @@ import { isSameYear } from "date-fns/isSameYear";
 import { startOfDay } from "date-fns/startOfDay";
 import type { TFunction } from "i18next";
 
-export type DayListEntry<Item> =
+type DayListEntry<Item> =
   | { type: "heading"; key: string; dayStartAt: number }
   | { type: "row"; key: string; item: Item; isFirst: boolean; isLast: boolean };
 

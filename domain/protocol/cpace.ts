@@ -13,7 +13,7 @@ const ZERO_PADDING = new Uint8Array(25);
 /** 16 bytes more than a scalar, so that reducing it has negligible bias. */
 const PRIVATE_KEY_SEED_BYTES = 48;
 
-export interface PairingTranscript {
+interface PairingTranscript {
   sid: Uint8Array;
   sharedSecret: Uint8Array;
   phonePublicKey: Uint8Array;

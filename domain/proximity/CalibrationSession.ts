@@ -40,7 +40,7 @@ interface Dependencies {
 
 const INITIAL_STATE: CalibrationState = { phase: "ready", step: "door" };
 
-export function isCountingDown(state: CalibrationState): state is Countdown {
+function isCountingDown(state: CalibrationState): state is Countdown {
   return state.phase === "preparing" || state.phase === "measuring";
 }
 

@@ -3,7 +3,7 @@ import type * as SecureStore from "expo-secure-store";
 import { decodeBase64, encodeBase64 } from "@/core/encoding";
 import type { KeyStore } from "@/domain/ports/KeyStore";
 
-export type SecureStoreLibrary = Pick<
+type SecureStoreLibrary = Pick<
   typeof SecureStore,
   | "getItemAsync"
   | "setItemAsync"

@@ -14,7 +14,7 @@ import {
   type RadioFixture,
 } from "@/test/ble/createRadioFixture";
 
-export const FRAME_KEY = new Uint8Array(32).fill(7);
+const FRAME_KEY = new Uint8Array(32).fill(7);
 export const SYNC_ID = encodeBase64(new Uint8Array(12).fill(3));
 
 /** A phone with no rules of its own, so that a test can send the module any frame at any time. */
