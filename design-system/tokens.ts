@@ -52,6 +52,7 @@ export const FieldColors: Record<Surface, string> = {
 
 export const DISABLED_OPACITY = 0.4;
 
+/** The base colour of the 3D car, before its shading and clearcoat. */
 export const PaintColors = {
   white: "#E9EBEF",
   silver: "#AAB1BA",
@@ -60,6 +61,16 @@ export const PaintColors = {
   red: "#AD0F1C",
   green: "#1B6650",
 } as const;
+
+/** Each paint as a flat fill. */
+export const SwatchColors: Record<keyof typeof PaintColors, string> = {
+  white: "#E9ECEF",
+  silver: "#A9B0B8",
+  graphite: "#4A5057",
+  blue: "#2F6BD8",
+  red: "#C0262D",
+  green: "#2E6B52",
+};
 
 export const MapColors = {
   land: "#16191C",
