@@ -4,8 +4,6 @@ import { pauseClock, ROUND_TRIP_MS } from "./support/clock";
 import { openPairedApp } from "./support/pairing";
 import { test } from "./support/test";
 
-/** After app start, time out of range counts as a departure only once this has passed. */
-const STARTUP_GRACE_MS = 30_000;
 /** The walk out of range, then the 10 s before the car locks. */
 const DEPARTURE_MS = 15_000;
 
@@ -60,7 +58,6 @@ test("a departure and a return lock and unlock the car", async ({
   });
 
   await test.step("Walk up unlocks it", async () => {
-    await page.clock.runFor(STARTUP_GRACE_MS);
     await simulator.pressButton("Walk up");
 
     await expect(getCar(page)).toHaveAccessibleName(/Doors: Unlocked/);

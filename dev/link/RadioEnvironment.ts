@@ -9,7 +9,9 @@ const INITIAL_RSSI = -55;
 const DOOR_RSSI = -45;
 const DISTANT_RSSI = -100;
 const WALK_STEP_MS = 200;
-const WALK_STEP_DB = 3;
+const APPROACH_STEP_DB = 3;
+/** Slow enough for the smoothed signal to fall below `lockRssi` before the link is lost. */
+const DEPARTURE_STEP_DB = 2;
 
 export interface ModuleSignal {
   rssi: number;
@@ -72,7 +74,7 @@ export class RadioEnvironment {
     this.rssiSources.set(moduleId, source);
   }
 
-  /** Lowers the signal by 15 dB a second until the link is lost. */
+  /** Lowers the signal by 10 dB a second until the link is lost. */
   walkAway(moduleId: string): void {
     this.rampRssi(moduleId, DISTANT_RSSI);
   }
@@ -106,8 +108,8 @@ export class RadioEnvironment {
       const previousRssi = this.getSignal(moduleId).rssi;
       const rssi = clampValue(
         targetRssi,
-        previousRssi - WALK_STEP_DB,
-        previousRssi + WALK_STEP_DB,
+        previousRssi - DEPARTURE_STEP_DB,
+        previousRssi + APPROACH_STEP_DB,
       );
       if (rssi === targetRssi) cancelWalk();
       this.updateSignal(moduleId, { rssi });

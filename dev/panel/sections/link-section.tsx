@@ -33,7 +33,7 @@ export function LinkSection({ module }: ModuleProps) {
         </View>
         <Text variant="caption">
           With proximity on, stay away for 10 s and the car locks. It unlocks on
-          your return, unless the app started less than 40 s ago.
+          your return.
         </Text>
       </View>
       <StepperRow
