@@ -1,3 +1,5 @@
+// First, because the imports below evaluate @noble/curves.
+import "@/infrastructure/crypto/installCryptoGlobals";
 import { registerRootComponent } from "expo";
 import * as SplashScreen from "expo-splash-screen";
 import { createElement } from "react";
@@ -9,7 +11,7 @@ import { createTranslator } from "@/i18n/createTranslator";
 import { readAppConfig } from "@/infrastructure/device/readAppConfig";
 import { GoogleMap } from "@/infrastructure/maps/google-map";
 
-// At module scope, because a background launch evaluates this file and renders nothing.
+// At module scope, because a headless launch on Android evaluates this file and renders nothing.
 const translator = createTranslator();
 const services = createServices(
   createNativeAdapters(translator.t),

@@ -6,7 +6,7 @@ import * as SecureStore from "expo-secure-store";
 import * as TaskManager from "expo-task-manager";
 import type { TFunction } from "i18next";
 import { AppState } from "react-native";
-import QuickCrypto, { Buffer, install } from "react-native-quick-crypto";
+import QuickCrypto, { Buffer } from "react-native-quick-crypto";
 import type { Adapters } from "@/composition/Adapters";
 import { createNativeModuleLink } from "@/infrastructure/ble/createNativeModuleLink";
 import { createQuickCryptoProvider } from "@/infrastructure/crypto/createQuickCryptoProvider";
@@ -29,9 +29,6 @@ import { DeadlineClock } from "@/infrastructure/time/DeadlineClock";
 
 /** Call once, while the entry module is evaluated: it defines the background tasks. */
 export function createNativeAdapters(t: TFunction): Adapters {
-  // Supplies `crypto.getRandomValues`, which @noble/curves needs and Hermes lacks.
-  install();
-
   const { appInfo, sentryDsn } = readAppConfig();
   const clock = new DeadlineClock(createSystemClock());
   const onNativeEvent = () => clock.runDueTasks();

@@ -9,6 +9,8 @@ const TOOLING_PATH_PATTERN = /^(dev|test|e2e|benchmarks|scripts)\//;
 /** The module that defines three's classes; its other entry points re-export it. */
 const THREE_CORE_PATH_PATTERN =
   /node_modules\/three\/(build\/three\.core(\.min)?|src\/constants)\.js$/;
+const CRYPTO_GLOBALS_PATH = "infrastructure/crypto/installCryptoGlobals.ts";
+const CURVE_PATH = "node_modules/@noble/curves/nist.js";
 
 function checkBundle({ platform, sizeBytes, sourcePaths }: PhoneBundle): void {
   const findPaths = (pattern: RegExp) =>
@@ -28,6 +30,13 @@ function checkBundle({ platform, sizeBytes, sourcePaths }: PhoneBundle): void {
     threePaths.length,
     1,
     `${platform}: expected one copy of three, found [${threePaths}]`,
+  );
+
+  const expectedOrder = [CRYPTO_GLOBALS_PATH, CURVE_PATH];
+  assert.deepEqual(
+    sourcePaths.filter((sourcePath) => expectedOrder.includes(sourcePath)),
+    expectedOrder,
+    `${platform}: ${CRYPTO_GLOBALS_PATH} is not imported before ${CURVE_PATH}`,
   );
 
   const toolingPaths = findPaths(TOOLING_PATH_PATTERN);

@@ -15,7 +15,7 @@ export interface PhoneBundle {
   platform: (typeof PLATFORMS)[number];
   format: "Hermes bytecode" | "JavaScript";
   sizeBytes: number;
-  /** The bundled modules, relative to the project directory. */
+  /** The bundled modules in import order, relative to the project directory. */
   sourcePaths: string[];
 }
 
