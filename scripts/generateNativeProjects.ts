@@ -18,6 +18,9 @@ const PREBUILD_INPUTS = [
   "plugins",
 ];
 
+/** react-native-ble-plx has both. Gradle uses the first, which declares no permission. */
+const MANIFEST_FILE_NAMES = ["AndroidManifestNew.xml", "AndroidManifest.xml"];
+
 export interface NativeProjects {
   appManifestXml: string;
   /** Gradle merges these into the app's manifest. Manifests of Maven artefacts are not included. */
@@ -37,6 +40,12 @@ interface ReactNativeModuleList {
   >;
 }
 
+function findManifestPath(libraryDirectory: string): string | undefined {
+  return MANIFEST_FILE_NAMES.map((fileName) =>
+    path.join(libraryDirectory, "src/main", fileName),
+  ).find((manifestPath) => existsSync(manifestPath));
+}
+
 function listLibraryManifestPaths(): string[] {
   const runAutolinking = (command: string) =>
     JSON.parse(
@@ -49,11 +58,7 @@ function listLibraryManifestPaths(): string[] {
   return [
     ...modules.flatMap(({ projects }) => projects ?? []),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
-  ]
-    .map(({ sourceDir }) =>
-      path.join(sourceDir, "src/main/AndroidManifest.xml"),
-    )
-    .filter((manifestPath) => existsSync(manifestPath));
+  ].flatMap(({ sourceDir }) => findManifestPath(sourceDir) ?? []);
 }
 
 /** Uses Expo's own readers: with only these identity mods, introspection returns the files' contents. */
