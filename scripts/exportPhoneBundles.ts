@@ -1,7 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
 import { runExpo } from "@/scripts/runExpo";
-import { withTemporaryDirectory } from "@/scripts/withTemporaryDirectory";
+import { runInTemporaryDirectory } from "@/scripts/runInTemporaryDirectory";
 
 export const MAX_BUNDLE_BYTES = 7_500_000;
 
@@ -43,7 +43,7 @@ async function measureBundle(
 
 /** Exports both release bundles, with their debug information in source maps as in a store build. */
 export function exportPhoneBundles(): Promise<PhoneBundle[]> {
-  return withTemporaryDirectory((outputDirectory) => {
+  return runInTemporaryDirectory((outputDirectory) => {
     runExpo("cli", [
       "export",
       ...PLATFORMS.flatMap((platform) => ["--platform", platform]),

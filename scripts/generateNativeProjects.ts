@@ -8,7 +8,7 @@ import {
   withInfoPlist,
 } from "expo/config-plugins";
 import { PROJECT_DIRECTORY, runExpo } from "@/scripts/runExpo";
-import { withTemporaryDirectory } from "@/scripts/withTemporaryDirectory";
+import { runInTemporaryDirectory } from "@/scripts/runInTemporaryDirectory";
 
 const PREBUILD_INPUTS = [
   "app.config.ts",
@@ -81,7 +81,7 @@ async function readIosPlists(projectRoot: string) {
 export function generateNativeProjects(
   settings: Record<string, string>,
 ): Promise<NativeProjects> {
-  return withTemporaryDirectory(async (directory) => {
+  return runInTemporaryDirectory(async (directory) => {
     for (const input of PREBUILD_INPUTS) {
       await cp(
         path.join(PROJECT_DIRECTORY, input),

@@ -19,6 +19,7 @@ import type {
   RestorationOptions,
 } from "@/infrastructure/ble/BleManagerApi";
 import { BlePlxConnection } from "@/infrastructure/ble/BlePlxConnection";
+import { BlePlxScanner } from "@/infrastructure/ble/BlePlxScanner";
 import { BluetoothStateMonitor } from "@/infrastructure/ble/BluetoothStateMonitor";
 import {
   BLE_ERROR_CODES,
@@ -26,7 +27,6 @@ import {
   mapBleError,
 } from "@/infrastructure/ble/bleErrors";
 import { ConnectionRequest } from "@/infrastructure/ble/ConnectionRequest";
-import { ModuleScanner } from "@/infrastructure/ble/ModuleScanner";
 import { prepareConnection } from "@/infrastructure/ble/prepareConnection";
 
 /** iOS stores the manager's state under this name, so it must not change between releases. */
@@ -41,7 +41,7 @@ interface BlePlxModuleLinkOptions extends Omit<BleContext, "getManager"> {
 export class BlePlxModuleLink implements ModuleLink {
   private readonly context: BleContext;
   private readonly stateMonitor: BluetoothStateMonitor;
-  private readonly scanner: ModuleScanner;
+  private readonly scanner: BlePlxScanner;
   /** By module id. Each is held from the start of an attempt until the end of its teardown. */
   private readonly mutexes = new Map<string, Mutex>();
   private restoredModuleIds = new Set<string>();
@@ -62,7 +62,7 @@ export class BlePlxModuleLink implements ModuleLink {
     };
     this.context = { ...dependencies, getManager };
     this.stateMonitor = new BluetoothStateMonitor(this.context);
-    this.scanner = new ModuleScanner(this.context, this.stateMonitor);
+    this.scanner = new BlePlxScanner(this.context, this.stateMonitor);
   }
 
   requestPermission(): Promise<void> {

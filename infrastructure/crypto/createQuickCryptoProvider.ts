@@ -52,9 +52,9 @@ export function createQuickCryptoProvider<TBuffer>(
   library: CryptoLibrary<NoInfer<TBuffer>>,
   bufferClass: { from: (bytes: Uint8Array) => TBuffer },
 ): CryptoProvider {
-  const toBuffer = (bytes: Uint8Array) => bufferClass.from(bytes);
+  const createBuffer = (bytes: Uint8Array) => bufferClass.from(bytes);
   const computeDigest = (hash: Hash<TBuffer>, data: Uint8Array) =>
-    new Uint8Array(hash.update(toBuffer(data)).digest());
+    new Uint8Array(hash.update(createBuffer(data)).digest());
 
   return {
     generateRandomBytes: (byteCount) =>
@@ -65,12 +65,12 @@ export function createQuickCryptoProvider<TBuffer>(
     encryptAesGcm(key, nonce, plaintext) {
       const cipher = library.createCipheriv(
         CIPHER_NAME,
-        toBuffer(key),
-        toBuffer(nonce),
+        createBuffer(key),
+        createBuffer(nonce),
         CIPHER_OPTIONS,
       );
       return concatBytes(
-        cipher.update(toBuffer(plaintext)),
+        cipher.update(createBuffer(plaintext)),
         cipher.final(),
         cipher.getAuthTag(),
       );
@@ -81,12 +81,14 @@ export function createQuickCryptoProvider<TBuffer>(
       if (ciphertextWithTag.length < TAG_BYTES) return null;
       const decipher = library.createDecipheriv(
         CIPHER_NAME,
-        toBuffer(key),
-        toBuffer(nonce),
+        createBuffer(key),
+        createBuffer(nonce),
         CIPHER_OPTIONS,
       );
-      decipher.setAuthTag(toBuffer(ciphertextWithTag.subarray(-TAG_BYTES)));
-      const ciphertext = toBuffer(ciphertextWithTag.subarray(0, -TAG_BYTES));
+      decipher.setAuthTag(createBuffer(ciphertextWithTag.subarray(-TAG_BYTES)));
+      const ciphertext = createBuffer(
+        ciphertextWithTag.subarray(0, -TAG_BYTES),
+      );
       try {
         return concatBytes(decipher.update(ciphertext), decipher.final());
       } catch {
@@ -96,28 +98,28 @@ export function createQuickCryptoProvider<TBuffer>(
 
     computeSharedSecret(privateKey, peerPublicKey) {
       const ecdh = library.createECDH("prime256v1");
-      ecdh.setPrivateKey(toBuffer(privateKey));
-      return new Uint8Array(ecdh.computeSecret(toBuffer(peerPublicKey)));
+      ecdh.setPrivateKey(createBuffer(privateKey));
+      return new Uint8Array(ecdh.computeSecret(createBuffer(peerPublicKey)));
     },
 
     computeSha256: (data) => computeDigest(library.createHash("sha256"), data),
 
     computeHmacSha256: (key, data) =>
-      computeDigest(library.createHmac("sha256", toBuffer(key)), data),
+      computeDigest(library.createHmac("sha256", createBuffer(key)), data),
 
     deriveHkdfSha256: (inputKey, salt, info, byteCount) =>
       new Uint8Array(
         library.hkdfSync(
           "sha256",
-          toBuffer(inputKey),
-          toBuffer(salt),
-          toBuffer(info),
+          createBuffer(inputKey),
+          createBuffer(salt),
+          createBuffer(info),
           byteCount,
         ),
       ),
 
     areBytesEqual: (left, right) =>
       left.length === right.length &&
-      library.timingSafeEqual(toBuffer(left), toBuffer(right)),
+      library.timingSafeEqual(createBuffer(left), createBuffer(right)),
   };
 }

@@ -5,16 +5,16 @@ import type {
   LocationFix,
   LocationProvider,
 } from "@/domain/ports/LocationProvider";
-import { toPermissionStatus } from "@/infrastructure/device/toPermissionStatus";
+import { parsePermissionStatus } from "@/infrastructure/device/parsePermissionStatus";
 import { BackgroundPositionWatcher } from "@/infrastructure/location/BackgroundPositionWatcher";
 import type { LocationDependencies } from "@/infrastructure/location/LocationDependencies";
-import { toLocationFix } from "@/infrastructure/location/toLocationFix";
+import { parseLocationFix } from "@/infrastructure/location/parseLocationFix";
 
 function forwardValidFixes(
   listener: (fix: LocationFix) => void,
 ): (position: LocationObject) => void {
   return (position) => {
-    const fix = toLocationFix(position);
+    const fix = parseLocationFix(position);
     if (fix) listener(fix);
   };
 }
@@ -52,8 +52,8 @@ export function createLocationProvider(
         location.hasServicesEnabledAsync(),
       ]);
       return {
-        foreground: toPermissionStatus(foreground),
-        background: toPermissionStatus(background),
+        foreground: parsePermissionStatus(foreground),
+        background: parsePermissionStatus(background),
         isPrecise:
           foreground.android?.accuracy === "fine" ||
           foreground.ios?.accuracy === "full",
@@ -96,7 +96,7 @@ export function createLocationProvider(
       const position = await location
         .getLastKnownPositionAsync({ maxAge: maxAgeMs })
         .catch(() => null);
-      return position ? toLocationFix(position) : null;
+      return position ? parseLocationFix(position) : null;
     },
   };
 }

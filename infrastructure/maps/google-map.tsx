@@ -16,7 +16,7 @@ const INITIAL_CAMERA = { zoom: 17, heading: 0, pitch: 0 };
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 export const MARKER_TRACKING_MS = 1000;
 
-function toLatLng({ lat, lng }: Coordinates): LatLng {
+function createLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
@@ -38,7 +38,7 @@ export function GoogleMap({
     // The insets are 0 until the first layout, before which Android throws on a camera fit.
     const hasLayout = topInset > 0 && bottomInset > 0;
     if (!isReady || !hasLayout || framedPoints === null) return;
-    mapRef.current?.fitToCoordinates(framedPoints.map(toLatLng), {
+    mapRef.current?.fitToCoordinates(framedPoints.map(createLatLng), {
       animated: hasLoadedRef.current,
     });
   }, [bottomInset, framedPoints, isReady, topInset]);
@@ -57,7 +57,7 @@ export function GoogleMap({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       customMapStyle={DARK_MAP_STYLE}
-      initialCamera={{ ...INITIAL_CAMERA, center: toLatLng(car) }}
+      initialCamera={{ ...INITIAL_CAMERA, center: createLatLng(car) }}
       // Android dereferences a null map if the padding changes before `onMapReady`.
       mapPadding={isReady ? padding : undefined}
       rotateEnabled={false}
@@ -74,7 +74,7 @@ export function GoogleMap({
       }}
     >
       <Circle
-        center={toLatLng(car)}
+        center={createLatLng(car)}
         radius={car.accuracyM}
         fillColor={MapColors.accuracyFill}
         strokeColor={MapColors.accuracyStroke}
@@ -109,7 +109,7 @@ function CentredMarker({ position, zIndex, children }: CentredMarkerProps) {
 
   return (
     <Marker
-      coordinate={toLatLng(position)}
+      coordinate={createLatLng(position)}
       anchor={CENTRE_ANCHOR}
       zIndex={zIndex}
       tracksViewChanges={isTracking}

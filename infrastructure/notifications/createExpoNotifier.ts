@@ -8,7 +8,7 @@ import type {
   AlertReference,
   Notifier,
 } from "@/domain/ports/Notifier";
-import { toPermissionStatus } from "@/infrastructure/device/toPermissionStatus";
+import { parsePermissionStatus } from "@/infrastructure/device/parsePermissionStatus";
 
 const CHANNEL_ID = "alerts";
 /** iOS rejects a time interval of 0. */
@@ -76,7 +76,7 @@ export function createExpoNotifier({
 
   return {
     getPermission: () =>
-      notifications.getPermissionsAsync().then(toPermissionStatus),
+      notifications.getPermissionsAsync().then(parsePermissionStatus),
 
     async requestPermission() {
       // Android 13 shows no prompt until a channel exists.

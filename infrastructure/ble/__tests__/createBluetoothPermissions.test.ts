@@ -9,11 +9,11 @@ function createFixture(
   grantedNames: string[] = [],
 ) {
   const requestMultiple = vi.fn();
-  const check = async (name: string) => grantedNames.includes(name);
+  const checkPermission = async (name: string) => grantedNames.includes(name);
   return {
     requestMultiple,
     permissions: createBluetoothPermissions(
-      { check, requestMultiple },
+      { check: checkPermission, requestMultiple },
       androidApiLevel,
     ),
   };

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
 import { createNetworkMonitor } from "@/infrastructure/device/createNetworkMonitor";
 
-function watchOnlinePhone() {
+function createOnlineFixture() {
   const initialRead = Promise.resolve({ isInternetReachable: true });
   const addNetworkStateListener = vi.fn().mockReturnValue({ remove: vi.fn() });
   const listener = vi.fn();
@@ -16,7 +16,7 @@ function watchOnlinePhone() {
 
 describe("createNetworkMonitor", () => {
   it("reports the initial state", async () => {
-    const { initialRead, listener } = watchOnlinePhone();
+    const { initialRead, listener } = createOnlineFixture();
 
     await initialRead;
 
@@ -24,7 +24,7 @@ describe("createNetworkMonitor", () => {
   });
 
   it("discards an initial state that a change event preceded", async () => {
-    const { initialRead, listener, emitChange } = watchOnlinePhone();
+    const { initialRead, listener, emitChange } = createOnlineFixture();
 
     emitChange({ isInternetReachable: false });
     await initialRead;
@@ -33,7 +33,7 @@ describe("createNetworkMonitor", () => {
   });
 
   it("reports nothing after unsubscribing", async () => {
-    const { initialRead, listener, unsubscribe } = watchOnlinePhone();
+    const { initialRead, listener, unsubscribe } = createOnlineFixture();
 
     unsubscribe();
     await initialRead;

@@ -116,7 +116,7 @@ describe("GoogleMap", () => {
   it.each([
     ["mapReady", 0],
     ["mapLoaded", 1],
-  ])("answers %s with %i onLoad calls", (eventName, expectedCount) => {
+  ])("on %s calls onLoad %i times", (eventName, expectedCount) => {
     const { mapView, props } = renderMap();
 
     fireEvent(mapView, eventName);
@@ -128,7 +128,7 @@ describe("GoogleMap", () => {
     [true, 1],
     [false, 0],
   ])(
-    "answers a camera move with isGesture %s with %i onGesture calls",
+    "on a camera move with isGesture %s calls onGesture %i times",
     (isGesture, expectedCount) => {
       const { mapView, props } = renderMap();
 

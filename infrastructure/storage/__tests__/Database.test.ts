@@ -95,7 +95,7 @@ describe("a statement", () => {
 });
 
 describe("a transaction", () => {
-  it("is rolled back without a concurrent statement", async () => {
+  it("does not roll a concurrent statement back", async () => {
     const database = await openDatabase();
 
     await Promise.allSettled([

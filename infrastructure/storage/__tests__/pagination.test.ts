@@ -19,7 +19,7 @@ const listCommandPage: PageQuery = ({ commandLog }, cursor) =>
   commandLog.listEntries("car", cursor);
 
 /** Both tables get the ids 1 to `rowCount`, oldest first. Runs of seven rows share a timestamp. */
-async function createLists(rowCount: number) {
+async function createPopulatedFixture(rowCount: number) {
   const fixture = await createHistoryDatabase(["car", "otherCar"]);
   await fixture.database.executeTransaction([
     sql`
@@ -39,7 +39,7 @@ describe.each([
 ])("the pages of %s", (_table, listPage) => {
   it("list rows with equal timestamps once, newest first", async () => {
     const rowCount = PAGE_SIZE + 10;
-    const { repositories } = await createLists(rowCount);
+    const { repositories } = await createPopulatedFixture(rowCount);
 
     const firstPage = await listPage(repositories, null);
     const secondPage = await listPage(repositories, firstPage.nextCursor);
@@ -51,7 +51,7 @@ describe.each([
   });
 
   it("end with a page that is not full", async () => {
-    const { repositories } = await createLists(PAGE_SIZE - 1);
+    const { repositories } = await createPopulatedFixture(PAGE_SIZE - 1);
 
     const page = await listPage(repositories, null);
 
@@ -61,7 +61,7 @@ describe.each([
 
 describe("listEntries", () => {
   it("omits the commands of other cars", async () => {
-    const { repositories } = await createLists(3);
+    const { repositories } = await createPopulatedFixture(3);
 
     const page = await repositories.commandLog.listEntries("otherCar", null);
 
@@ -92,7 +92,8 @@ describe("query plans", () => {
       ({ readings }) => readings.deleteReadingsBefore(1),
     ],
   ])("search %s without sorting", async (expectedIndex, runQuery) => {
-    const { database, repositories, sqlDriver } = await createLists(1);
+    const { database, repositories, sqlDriver } =
+      await createPopulatedFixture(1);
     const statements: string[] = [];
     sqlDriver.onStatement = (text) => statements.push(text);
     await runQuery(repositories);

@@ -30,7 +30,7 @@ interface ScanSubscriber {
 }
 
 /** Shares one native scan, because a second `startDeviceScan` leaks the first one's listener. */
-export class ModuleScanner {
+export class BlePlxScanner {
   private readonly subscribers = new Set<ScanSubscriber>();
   private scanController?: AbortController;
 

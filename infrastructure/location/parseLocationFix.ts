@@ -2,7 +2,7 @@ import type { LocationObject } from "expo-location";
 import type { LocationFix } from "@/domain/ports/LocationProvider";
 
 /** Returns null if the accuracy is unknown, or negative, which marks an invalid position on iOS. */
-export function toLocationFix({
+export function parseLocationFix({
   coords,
   timestamp,
 }: LocationObject): LocationFix | null {

@@ -4,7 +4,7 @@ import { SERVICE_UUID } from "@/domain/protocol/gatt";
 import { createBlePlxFixture } from "@/test/ble/createBlePlxFixture";
 import { BleErrorCode } from "@/test/ble/FakeBleError";
 
-describe("ModuleScanner", () => {
+describe("BlePlxScanner", () => {
   it("starts one filtered low-latency scan for all subscribers", async () => {
     const { manager, recordScan } = createBlePlxFixture();
 

@@ -1,7 +1,7 @@
 import type { PermissionResponse } from "expo";
 import type { PermissionStatus } from "@/domain/ports/PermissionStatus";
 
-export function toPermissionStatus({
+export function parsePermissionStatus({
   status,
   canAskAgain,
 }: PermissionResponse): PermissionStatus {

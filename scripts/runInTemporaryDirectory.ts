@@ -2,12 +2,12 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-export async function withTemporaryDirectory<Result>(
-  run: (directory: string) => Promise<Result>,
+export async function runInTemporaryDirectory<Result>(
+  task: (directory: string) => Promise<Result>,
 ): Promise<Result> {
   const directory = await mkdtemp(path.join(tmpdir(), "fobless-"));
   try {
-    return await run(directory);
+    return await task(directory);
   } finally {
     await rm(directory, { recursive: true, force: true });
   }
