@@ -1,10 +1,8 @@
-import { SECOND_MS } from "@/core/durations";
 import type { CarState } from "@/dev/module/ModuleState";
+import { STATE_INTERVAL_MS } from "@/dev/module/SecureSession";
 import type { Alert } from "@/domain/alerts/Alert";
 import type { AlertNotification } from "@/domain/ports/Notifier";
 import type { TestApp } from "@/test/launchApp";
-
-const STATE_FRAME_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Changes the car, then waits for `frameCount` state frames. Two are enough for any rule. */
 export function reportCarState(
@@ -13,7 +11,7 @@ export function reportCarState(
   frameCount = 2,
 ): Promise<void> {
   simulatedModule.updateCar(changes);
-  return clock.advanceTime(frameCount * STATE_FRAME_INTERVAL_MS);
+  return clock.advanceTime(frameCount * STATE_INTERVAL_MS);
 }
 
 /** The first page, newest first. */

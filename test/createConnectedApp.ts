@@ -44,3 +44,22 @@ export async function createConnectedApp(
   await app.services.settings.updateSettings({ hasCompletedOnboarding: true });
   return { ...app, vehicleId: await addVehicle(app, app.simulatedModule) };
 }
+
+/** A connected app that also has "Van" paired, on the second module. */
+export async function createTwoCarApp() {
+  const app = await createConnectedApp();
+  const otherVehicleId = await addVehicle(app, app.secondModule, {
+    name: "Van",
+  });
+  await switchVehicle(app, app.vehicleId);
+  return { ...app, otherVehicleId };
+}
+
+/** Gives the app time to connect to the car. */
+export async function switchVehicle(
+  { clock, services }: TestApp,
+  vehicleId: string,
+): Promise<void> {
+  await runUntilSettled(clock, services.garage.switchVehicle(vehicleId));
+  await clock.advanceTime(SETTLE_MS);
+}

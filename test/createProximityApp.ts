@@ -5,7 +5,7 @@ import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
-import type { TestApp } from "@/test/launchApp";
+import { SETTLE_MS, type TestApp } from "@/test/launchApp";
 
 /** One value for each signal level under the default thresholds. */
 export const RSSI = { strong: -55, medium: -75, weak: -90, outOfRange: -100 };
@@ -13,16 +13,23 @@ export const RSSI = { strong: -55, medium: -75, weak: -90, outOfRange: -100 };
 /** Long enough to connect, fill the smoothing window and complete a command. */
 export const ARRIVAL_MS = 2 * SECOND_MS;
 
+/** Gives the module time to acknowledge the change. */
+export async function setProximityEnabled(
+  { clock, services, vehicleId }: ConnectedApp,
+  proximityEnabled: boolean,
+): Promise<void> {
+  await services.vehicles.updateVehicle(vehicleId, { proximityEnabled });
+  await clock.advanceTime(SETTLE_MS);
+}
+
 /** A connected app beside `car`, with proximity mode on and the start-up grace period over. */
 export async function createProximityApp(
   car: Partial<CarState> = {},
 ): Promise<ConnectedApp> {
   const app = await createConnectedApp();
   app.simulatedModule.updateCar(car);
-  await app.services.vehicles.updateVehicle(app.vehicleId, {
-    proximityEnabled: true,
-  });
-  await app.clock.advanceTime(CONNECT_GRACE_MS);
+  await setProximityEnabled(app, true);
+  await app.clock.advanceTime(CONNECT_GRACE_MS - SETTLE_MS);
   return app;
 }
 

@@ -22,6 +22,15 @@ export function interceptFrames(
   );
 }
 
+/** Delivers only the module's next frame, so that a reply arrives without the state frame behind it. */
+export function dropFramesAfterReply(environment: TestEnvironment): void {
+  let frameCount = 0;
+  interceptFrames(environment, "toPhone", (packet) => {
+    frameCount += 1;
+    return frameCount === 1 ? [packet] : [];
+  });
+}
+
 /** Returns null unless `frame` is a phone message under the module's current key. */
 export function decryptRequest(
   crypto: CryptoProvider,

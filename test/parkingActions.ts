@@ -1,19 +1,18 @@
 import { computeDestinationPoint } from "geolib";
-import { SECOND_MS } from "@/core/durations";
 import { INITIAL_PHONE_STATE } from "@/dev/phone/PhoneState";
 import type { ParkedLocation } from "@/domain/parking/ParkedLocation";
 import type { Coordinates } from "@/domain/ports/LocationProvider";
+import { reportCarState } from "@/test/alertActions";
 import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
 import type { TestApp } from "@/test/launchApp";
 
+export { dropLink, restoreLink } from "@/test/keyActions";
+
 /** Where the simulated phone starts. */
 export const CAR_POSITION = INITIAL_PHONE_STATE.position;
-
-/** Long enough for a state frame or a reconnection, and for the fix that follows. */
-const ACTION_DURATION_MS = 5 * SECOND_MS;
 
 export function getPositionFromCar(
   distanceM: number,
@@ -43,36 +42,11 @@ export function setAccuracy(
   phone.store.setState({ accuracyM });
 }
 
-export function setEngineOn(
-  { clock, simulatedModule }: TestApp,
-  engineOn: boolean,
-): Promise<void> {
-  simulatedModule.updateCar({ engineOn });
-  return clock.advanceTime(ACTION_DURATION_MS);
-}
-
 /** Drives to `distanceM` north of `CAR_POSITION` and stops the engine. */
 export async function parkCar(app: TestApp, distanceM = 0): Promise<void> {
-  await setEngineOn(app, true);
+  await reportCarState(app, { engineOn: true });
   movePhone(app, distanceM);
-  await setEngineOn(app, false);
-}
-
-export function dropLink(
-  { clock, link, simulatedModule }: TestApp,
-  durationMs = ACTION_DURATION_MS,
-): Promise<void> {
-  link.setInRange(simulatedModule.id, false);
-  return clock.advanceTime(durationMs);
-}
-
-export function restoreLink({
-  clock,
-  link,
-  simulatedModule,
-}: TestApp): Promise<void> {
-  link.setInRange(simulatedModule.id, true);
-  return clock.advanceTime(ACTION_DURATION_MS);
+  await reportCarState(app, { engineOn: false });
 }
 
 export function getParkedLocation({
@@ -87,7 +61,7 @@ export async function createParkedApp(
   ...parameters: Parameters<typeof createConnectedApp>
 ): Promise<ConnectedApp> {
   const app = await createConnectedApp(...parameters);
-  await setEngineOn(app, true);
-  await setEngineOn(app, false);
+  await reportCarState(app, { engineOn: true });
+  await reportCarState(app, { engineOn: false });
   return app;
 }

@@ -1,13 +1,18 @@
 import type { KeyStore } from "@/domain/ports/KeyStore";
 import type { TestEnvironment } from "@/test/createTestEnvironment";
 
+/** A value for `onOperation` or `onStatement` that fails every call. */
+export function throwStorageError(): never {
+  throw new Error("disk I/O error");
+}
+
 /** Makes every later call of `failingMethod` on the secure store reject. */
 export function failKeyStoreMethod(
   { keyStore }: TestEnvironment,
   failingMethod: keyof KeyStore,
 ): void {
   keyStore.onOperation = (method) => {
-    if (method === failingMethod) throw new Error(`${method} failed`);
+    if (method === failingMethod) throwStorageError();
   };
 }
 
@@ -17,6 +22,6 @@ export function failSqlStatements(
   fragment: string,
 ): void {
   sqlDriver.onStatement = (sql) => {
-    if (sql.includes(fragment)) throw new Error("database or disk is full");
+    if (sql.includes(fragment)) throwStorageError();
   };
 }

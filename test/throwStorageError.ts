@@ -1,4 +1,1 @@
-/** A value for `onOperation` or `onStatement` that fails every call. */
-export function throwStorageError(): never {
-  throw new Error("disk I/O error");
-}
+export { throwStorageError } from "@/test/storageFaults";

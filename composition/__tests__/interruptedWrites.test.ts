@@ -2,22 +2,12 @@ import { describe, expect, it } from "vitest";
 import { SECOND_MS } from "@/core/durations";
 import type { SimulatedModule } from "@/dev/module/SimulatedModule";
 import {
-  addVehicle,
   type ConnectedApp,
-  createConnectedApp,
+  createTwoCarApp,
   VEHICLE_DETAILS,
 } from "@/test/createConnectedApp";
 import { getLinkStatus } from "@/test/keyActions";
 import { restartApp, type TestApp } from "@/test/launchApp";
-
-/** "Blue hatch" is connected and "Van" is paired. */
-async function createTwoCarApp(): Promise<ConnectedApp> {
-  const app = await createConnectedApp();
-  await addVehicle(app, app.secondModule, { name: "Van" });
-  await app.services.garage.switchVehicle(app.vehicleId);
-  await app.clock.advanceTime(SECOND_MS);
-  return app;
-}
 
 function describeGarage(app: TestApp): string {
   const { keyStore, services } = app;

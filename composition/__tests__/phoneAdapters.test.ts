@@ -6,7 +6,13 @@ import { MAX_BACKGROUND_LOOP_COUNT } from "@/domain/connection/reconnectPolicy";
 import { ANDROID_12, IOS } from "@/test/ble/FakeBleConfig";
 import { BleErrorCode } from "@/test/ble/FakeBleError";
 import { createBlePlxApp } from "@/test/createBlePlxApp";
-import { getLinkStatus, interruptLink, runCommand } from "@/test/keyActions";
+import {
+  dropLink,
+  getLinkStatus,
+  interruptLink,
+  restoreLink,
+  runCommand,
+} from "@/test/keyActions";
 import { SETTLE_MS, type TestApp } from "@/test/launchApp";
 import { interceptFrames } from "@/test/linkTraffic";
 
@@ -74,11 +80,9 @@ describe.each([
     it("reconnects in the background when the car returns", async () => {
       const app = await createBlePlxApp(platform);
       await runInBackground(app, MINUTE_MS);
-      app.link.setInRange(app.simulatedModule.id, false);
-      await app.clock.advanceTime(HOUR_MS);
+      await dropLink(app, HOUR_MS);
 
-      app.link.setInRange(app.simulatedModule.id, true);
-      await app.clock.advanceTime(SETTLE_MS);
+      await restoreLink(app, SETTLE_MS);
 
       expect(getLinkStatus(app)).toBe("connected");
     });

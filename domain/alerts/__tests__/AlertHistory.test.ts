@@ -7,8 +7,8 @@ import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
+import { dropLink } from "@/test/keyActions";
 import { restartApp, SETTLE_MS, type TestApp } from "@/test/launchApp";
-import { dropLink } from "@/test/parkingActions";
 
 async function createAppWithAlerts(alertCount: number): Promise<ConnectedApp> {
   const app = await createConnectedApp();

@@ -9,6 +9,7 @@ import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
+import { dropLink, restoreLink } from "@/test/keyActions";
 import {
   createApp,
   killApp,
@@ -16,7 +17,6 @@ import {
   restartApp,
   SETTLE_MS,
 } from "@/test/launchApp";
-import { dropLink, restoreLink } from "@/test/parkingActions";
 
 const PAST_DUE_MS = 2 * MINUTE_MS;
 

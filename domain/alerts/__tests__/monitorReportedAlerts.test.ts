@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 import { HOUR_MS, SECOND_MS } from "@/core/durations";
 import { listAlerts, reportCarState } from "@/test/alertActions";
 import { createConnectedApp } from "@/test/createConnectedApp";
+import { dropLink, restoreLink } from "@/test/keyActions";
 import { restartApp, SETTLE_MS } from "@/test/launchApp";
-import { dropLink, restoreLink } from "@/test/parkingActions";
 
 describe("highCabinTemp", () => {
   it("fires above 45 °C", async () => {

@@ -7,8 +7,8 @@ import {
   createConnectedApp,
 } from "@/test/createConnectedApp";
 import { holdSignal, RSSI } from "@/test/createProximityApp";
+import { dropLink, restoreLink } from "@/test/keyActions";
 import { restartApp } from "@/test/launchApp";
-import { dropLink, restoreLink } from "@/test/parkingActions";
 
 const KIND = "engineRunningUnattended";
 

@@ -4,8 +4,8 @@ import { UNLOCKED_ALERT_DELAY_MS } from "@/domain/alerts/monitorUnlockedDepartur
 import { listAlerts, reportCarState } from "@/test/alertActions";
 import { addVehicle, createConnectedApp } from "@/test/createConnectedApp";
 import { holdSignal, RSSI } from "@/test/createProximityApp";
+import { dropLink } from "@/test/keyActions";
 import { SETTLE_MS } from "@/test/launchApp";
-import { dropLink } from "@/test/parkingActions";
 
 describe("unlockedUnattended with proximity mode off", () => {
   it("fires 60 s after the link to an unlocked car drops", async () => {

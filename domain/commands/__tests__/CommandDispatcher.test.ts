@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { MINUTE_MS, SECOND_MS } from "@/core/durations";
 import { COMMAND_TIMEOUT_MS } from "@/domain/connection/RequestChannel";
 import { createConnectedApp } from "@/test/createConnectedApp";
-import { interruptLink, runCommand } from "@/test/keyActions";
+import { interruptLink, restoreLink, runCommand } from "@/test/keyActions";
 import { SETTLE_MS, type TestApp } from "@/test/launchApp";
 import { recordRequests } from "@/test/linkTraffic";
 import { runUntilSettled } from "@/test/runUntilSettled";
@@ -85,8 +85,7 @@ describe("a command", () => {
     app.link.setInRange(app.simulatedModule.id, false);
 
     await runCommand(app, "unlock");
-    app.link.setInRange(app.simulatedModule.id, true);
-    await app.clock.advanceTime(MINUTE_MS);
+    await restoreLink(app, MINUTE_MS);
 
     expect(app.simulatedModule.receivedCommands).toEqual([]);
   });

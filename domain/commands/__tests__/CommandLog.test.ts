@@ -4,6 +4,7 @@ import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
+import { setProximityEnabled } from "@/test/createProximityApp";
 import { runCommand } from "@/test/keyActions";
 import { restartApp, SETTLE_MS } from "@/test/launchApp";
 
@@ -17,11 +18,6 @@ async function createAppWithPendingStart() {
   void app.services.commands.sendCommand("start");
   await app.clock.advanceTime(SETTLE_MS);
   return app;
-}
-
-async function enableProximity({ clock, services, vehicleId }: ConnectedApp) {
-  await services.vehicles.updateVehicle(vehicleId, { proximityEnabled: true });
-  await clock.advanceTime(SETTLE_MS);
 }
 
 describe("CommandLog", () => {
@@ -90,14 +86,14 @@ describe("CommandLog", () => {
   it("records neither sync nor setAutoLock", async () => {
     const app = await createConnectedApp();
 
-    await enableProximity(app);
+    await setProximityEnabled(app, true);
 
     expect(await listEntries(app)).toEqual([]);
   });
 
   it("records the module's own lock with source proximity", async () => {
     const app = await createConnectedApp();
-    await enableProximity(app);
+    await setProximityEnabled(app, true);
     app.link.setBluetoothState("off");
     await app.clock.advanceTime(MINUTE_MS);
 

@@ -3,7 +3,7 @@ import type { AuthenticationResult } from "@/domain/ports/Authenticator";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import { runCommand } from "@/test/keyActions";
 import { restartApp, type TestApp } from "@/test/launchApp";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 /** An app with "Confirm engine start" on, whose prompts end with `authenticationResult`. */
 async function createProtectedApp(authenticationResult: AuthenticationResult) {

@@ -2,25 +2,15 @@ import { describe, expect, it, vi } from "vitest";
 import { MINUTE_MS } from "@/core/durations";
 import { RELEASE_TIMEOUT_MS } from "@/domain/connection/ConnectionService";
 import { COMMAND_TIMEOUT_MS } from "@/domain/connection/RequestChannel";
-import { addVehicle, createConnectedApp } from "@/test/createConnectedApp";
+import { createConnectedApp, createTwoCarApp } from "@/test/createConnectedApp";
+import { setProximityEnabled } from "@/test/createProximityApp";
 import { getLinkStatus, interruptLink, runCommand } from "@/test/keyActions";
 import { launchApp, SETTLE_MS } from "@/test/launchApp";
 import { recordRequests } from "@/test/linkTraffic";
 
-/** Connected to the car of `simulatedModule`. */
-async function createTwoCarApp() {
-  const app = await launchApp();
-  const otherVehicleId = await addVehicle(app, app.secondModule);
-  const vehicleId = await addVehicle(app, app.simulatedModule);
-  return { ...app, otherVehicleId, vehicleId };
-}
-
-async function createProximityApp() {
+async function createAppWithAutoLock() {
   const app = await createTwoCarApp();
-  await app.services.vehicles.updateVehicle(app.vehicleId, {
-    proximityEnabled: true,
-  });
-  await app.clock.advanceTime(SETTLE_MS);
+  await setProximityEnabled(app, true);
   return app;
 }
 
@@ -101,13 +91,10 @@ describe("with several cars", () => {
 
 describe("the module's auto-lock", () => {
   it("is set when proximity mode changes", async () => {
-    const app = await createProximityApp();
+    const app = await createAppWithAutoLock();
     const requests = recordRequests(app);
 
-    await app.services.vehicles.updateVehicle(app.vehicleId, {
-      proximityEnabled: false,
-    });
-    await app.clock.advanceTime(SETTLE_MS);
+    await setProximityEnabled(app, false);
 
     expect(requests).toMatchObject([
       { cmd: "setAutoLock", args: { autoLock: false } },
@@ -115,7 +102,7 @@ describe("the module's auto-lock", () => {
   });
 
   it("is set by sync alone on a new connection", async () => {
-    const app = await createProximityApp();
+    const app = await createAppWithAutoLock();
     const requests = recordRequests(app);
 
     await interruptLink(app);
@@ -137,7 +124,7 @@ describe("the module's auto-lock", () => {
   });
 
   it("delays a switch by at most 2 s if the module is silent", async () => {
-    const app = await createProximityApp();
+    const app = await createAppWithAutoLock();
     app.simulatedModule.setSilent(true);
 
     void app.services.garage.switchVehicle(app.otherVehicleId);
@@ -149,7 +136,7 @@ describe("the module's auto-lock", () => {
   });
 
   it("is on again after a task that failed while disconnected", async () => {
-    const { clock, services, simulatedModule } = await createProximityApp();
+    const { clock, services, simulatedModule } = await createAppWithAutoLock();
     const failTask = () => Promise.reject(new Error("task failed"));
 
     void Promise.allSettled([services.connection.runDisconnected(failTask)]);

@@ -5,9 +5,11 @@ import { MAX_BACKOFF_MS } from "@/domain/connection/reconnectPolicy";
 import { LinkError } from "@/domain/ports/ModuleLink";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import {
+  dropLink,
   getLinkStatus,
   interruptLink,
   recordLinkStatuses,
+  restoreLink,
   runCommand,
 } from "@/test/keyActions";
 import {
@@ -38,11 +40,9 @@ describe("reconnecting", () => {
 
   it("succeeds when the car returns after a week", async () => {
     const app = await createConnectedApp();
-    app.link.setInRange(app.simulatedModule.id, false);
-    await app.clock.advanceTime(7 * DAY_MS);
+    await dropLink(app, 7 * DAY_MS);
 
-    app.link.setInRange(app.simulatedModule.id, true);
-    await app.clock.advanceTime(SETTLE_MS);
+    await restoreLink(app, SETTLE_MS);
 
     expect(getLinkStatus(app)).toBe("connected");
   });

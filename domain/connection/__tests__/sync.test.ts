@@ -5,7 +5,11 @@ import { createConnectedApp } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
 import { getLinkStatus, interruptLink, runCommand } from "@/test/keyActions";
 import { restartApp, SETTLE_MS } from "@/test/launchApp";
-import { interceptFrames, recordRequests } from "@/test/linkTraffic";
+import {
+  dropFramesAfterReply,
+  interceptFrames,
+  recordRequests,
+} from "@/test/linkTraffic";
 
 /** The app has written its second `sync`, with `seq` 2, which the module did not receive. */
 async function createSyncingApp() {
@@ -99,10 +103,7 @@ describe("sync", () => {
   it("raises rxCounter to the last seq that the module has used", async () => {
     const app = await createConnectedApp();
     app.simulatedModule.store.setState({ txCounter: 900 });
-    let frameCount = 0;
-    interceptFrames(app, "toPhone", (packet) =>
-      ++frameCount === 1 ? [packet] : [],
-    );
+    dropFramesAfterReply(app);
 
     await interruptLink(app);
     app.link.setInRange(app.simulatedModule.id, false);

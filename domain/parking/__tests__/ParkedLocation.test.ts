@@ -2,15 +2,14 @@ import { describe, expect, it } from "vitest";
 import { MINUTE_MS, SECOND_MS } from "@/core/durations";
 import { FIX_TIMEOUT_MS } from "@/domain/parking/ParkingTracker";
 import { createConnectedApp } from "@/test/createConnectedApp";
+import { dropLink, restoreLink } from "@/test/keyActions";
 import {
   CAR_POSITION,
   createParkedApp,
-  dropLink,
   getParkedLocation,
   getPositionFromCar,
   movePhone,
   parkCar,
-  restoreLink,
   setAccuracy,
 } from "@/test/parkingActions";
 

@@ -1,21 +1,20 @@
 import { describe, expect, it } from "vitest";
 import { SECOND_MS } from "@/core/durations";
 import { MAX_NOTE_LENGTH } from "@/domain/parking/noteSchema";
+import { reportCarState } from "@/test/alertActions";
 import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
+import { dropLink, restoreLink } from "@/test/keyActions";
 import { restartApp } from "@/test/launchApp";
 import {
   CAR_POSITION,
   createParkedApp,
-  dropLink,
   getParkedLocation,
   movePhone,
   parkCar,
-  restoreLink,
   setAccuracy,
-  setEngineOn,
 } from "@/test/parkingActions";
 import { runUntilSettled } from "@/test/runUntilSettled";
 import { failSqlStatements } from "@/test/storageFaults";
@@ -135,7 +134,7 @@ describe("storage", () => {
 
   it("restores mayHaveMoved after a restart", async () => {
     const app = await createParkedApp();
-    await setEngineOn(app, true);
+    await reportCarState(app, { engineOn: true });
     await dropLink(app);
 
     const { services } = await restartApp(app);

@@ -1,20 +1,22 @@
 import { describe, expect, it } from "vitest";
 import { MINUTE_MS, SECOND_MS } from "@/core/durations";
 import { FIX_TIMEOUT_MS } from "@/domain/parking/ParkingTracker";
-import { addVehicle, createConnectedApp } from "@/test/createConnectedApp";
+import { reportCarState } from "@/test/alertActions";
+import {
+  createConnectedApp,
+  createTwoCarApp,
+  switchVehicle,
+} from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
+import { dropLink } from "@/test/keyActions";
 import {
   CAR_POSITION,
-  dropLink,
   getParkedLocation,
   getPositionFromCar,
   movePhone,
   parkCar,
-  restoreLink,
   setAccuracy,
-  setEngineOn,
 } from "@/test/parkingActions";
-import { runUntilSettled } from "@/test/runUntilSettled";
 
 describe("a link drop", () => {
   it("saves the phone's position with the engine off", async () => {
@@ -39,7 +41,7 @@ describe("a link drop", () => {
 
   it("saves nothing with the engine on", async () => {
     const app = await createConnectedApp();
-    await setEngineOn(app, true);
+    await reportCarState(app, { engineOn: true });
 
     await dropLink(app);
 
@@ -110,7 +112,7 @@ describe("precise location updates", () => {
   it("do not run during a drive", async () => {
     const app = await createConnectedApp();
 
-    await setEngineOn(app, true);
+    await reportCarState(app, { engineOn: true });
 
     expect(app.phone.store.getState().locationWatcherCount).toBe(0);
   });
@@ -137,7 +139,7 @@ describe("precise location updates", () => {
     setAccuracy(app, null);
     await parkCar(app);
 
-    await setEngineOn(app, true);
+    await reportCarState(app, { engineOn: true });
 
     expect(app.phone.store.getState().locationWatcherCount).toBe(0);
   });
@@ -154,22 +156,12 @@ describe("precise location updates", () => {
 });
 
 describe("switching cars", () => {
-  async function createTwoCarApp() {
-    const app = await createConnectedApp();
-    const secondVehicleId = await addVehicle(app, app.secondModule);
-    const switchVehicle = (vehicleId: string) =>
-      runUntilSettled(app.clock, app.services.garage.switchVehicle(vehicleId));
-    await switchVehicle(app.vehicleId);
-    await restoreLink(app);
-    return { app, switchToSecondCar: () => switchVehicle(secondVehicleId) };
-  }
-
   it("saves an awaited fix to neither car", async () => {
-    const { app, switchToSecondCar } = await createTwoCarApp();
+    const app = await createTwoCarApp();
     setAccuracy(app, 80);
     await dropLink(app);
 
-    await switchToSecondCar();
+    await switchVehicle(app, app.otherVehicleId);
     setAccuracy(app, 15);
     await app.clock.advanceTime(MINUTE_MS);
 
@@ -177,9 +169,9 @@ describe("switching cars", () => {
   });
 
   it("does not count as a link drop", async () => {
-    const { app, switchToSecondCar } = await createTwoCarApp();
+    const app = await createTwoCarApp();
 
-    await switchToSecondCar();
+    await switchVehicle(app, app.otherVehicleId);
     await app.clock.advanceTime(MINUTE_MS);
 
     expect(app.services.parking.store.getState().locations).toEqual({});

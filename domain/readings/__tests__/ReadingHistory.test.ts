@@ -6,7 +6,7 @@ import { sql } from "@/infrastructure/storage/sql";
 import { createHistoryDatabase } from "@/test/createHistoryDatabase";
 import { FakeClock } from "@/test/FakeClock";
 import { RecordingCrashReporter } from "@/test/RecordingCrashReporter";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 /** Stores a `batteryV` reading of "car" for each of `agesMs`. */
 async function createHistory(agesMs: number[]) {

@@ -6,8 +6,8 @@ import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
+import { dropLink } from "@/test/keyActions";
 import { restartApp } from "@/test/launchApp";
-import { dropLink } from "@/test/parkingActions";
 import { failSqlStatements } from "@/test/storageFaults";
 
 async function listValues(

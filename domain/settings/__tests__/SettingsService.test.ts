@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings/Settings";
 import { SettingsService } from "@/domain/settings/SettingsService";
 import { InMemorySettingsStorage } from "@/test/InMemorySettingsStorage";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 function createService(storedSettings?: Partial<Settings>) {
   const storage = new InMemorySettingsStorage();

@@ -3,7 +3,7 @@ import { createConnectedApp } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
 import { restartApp } from "@/test/launchApp";
 import { runUntilSettled } from "@/test/runUntilSettled";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 async function createAppWithConsent() {
   const app = await createConnectedApp();

@@ -1,13 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { MINUTE_MS } from "@/core/durations";
-import { addVehicle, createConnectedApp } from "@/test/createConnectedApp";
 import {
-  killApp,
-  launchApp,
-  restartApp,
-  SETTLE_MS,
-  type TestApp,
-} from "@/test/launchApp";
+  addVehicle,
+  createConnectedApp,
+  createTwoCarApp,
+} from "@/test/createConnectedApp";
+import { setProximityEnabled } from "@/test/createProximityApp";
+import { dropLink, runCommand } from "@/test/keyActions";
+import { killApp, restartApp, SETTLE_MS, type TestApp } from "@/test/launchApp";
 import { runUntilSettled } from "@/test/runUntilSettled";
 import { failKeyStoreMethod, failSqlStatements } from "@/test/storageFaults";
 
@@ -17,22 +17,13 @@ const GARAGE_ACTIONS = [
   "deleteVehicle",
 ] as const;
 
-/** Connected to the first module's car, with a second car saved. */
-async function createTwoCarApp() {
-  const app = await launchApp();
-  const inactiveId = await addVehicle(app, app.secondModule);
-  const activeId = await addVehicle(app, app.simulatedModule);
-  return { ...app, activeId, inactiveId };
-}
-
 /** A car with a state, readings, a command, an alert, its rule and a parked position. */
 async function createAppWithHistory() {
   const app = await createConnectedApp();
-  await runUntilSettled(app.clock, app.services.commands.sendCommand("lock"));
+  await runCommand(app, "lock");
   app.simulatedModule.updateCar({ batteryV: 11 });
   await app.clock.advanceTime(MINUTE_MS);
-  app.link.setInRange(app.simulatedModule.id, false);
-  await app.clock.advanceTime(MINUTE_MS);
+  await dropLink(app, MINUTE_MS);
   return app;
 }
 
@@ -71,7 +62,7 @@ describe("switchVehicle", () => {
   it("connects only the new active car", async () => {
     const app = await createTwoCarApp();
 
-    await runAction(app, "switchVehicle", app.inactiveId);
+    await runAction(app, "switchVehicle", app.otherVehicleId);
 
     expect(listConnectedModules(app)).toEqual([app.secondModule.name]);
   });
@@ -79,17 +70,17 @@ describe("switchVehicle", () => {
   it("keeps the choice across a restart", async () => {
     const app = await createTwoCarApp();
 
-    await runAction(app, "switchVehicle", app.inactiveId);
+    await runAction(app, "switchVehicle", app.otherVehicleId);
     const { services } = await restartApp(app);
 
-    expect(services.vehicles.getActiveVehicle()?.id).toBe(app.inactiveId);
+    expect(services.vehicles.getActiveVehicle()?.id).toBe(app.otherVehicleId);
   });
 
   it("keeps the session of a car that is already active", async () => {
     const app = await createTwoCarApp();
     const session = app.services.connection.getSession();
 
-    await runAction(app, "switchVehicle", app.activeId);
+    await runAction(app, "switchVehicle", app.vehicleId);
 
     expect(app.services.connection.getSession()).toBe(session);
   });
@@ -99,7 +90,7 @@ describe("switchVehicle", () => {
     failSqlStatements(app, "SET isActive");
 
     await expect(
-      runAction(app, "switchVehicle", app.inactiveId),
+      runAction(app, "switchVehicle", app.otherVehicleId),
     ).rejects.toThrow();
     await app.clock.advanceTime(SETTLE_MS);
 
@@ -152,9 +143,9 @@ describe("deleteVehicle", () => {
 
   it("deletes only that car's key", async () => {
     const app = await createTwoCarApp();
-    const { keyRef } = app.services.vehicles.requireVehicle(app.activeId);
+    const { keyRef } = app.services.vehicles.requireVehicle(app.vehicleId);
 
-    await runAction(app, "deleteVehicle", app.inactiveId);
+    await runAction(app, "deleteVehicle", app.otherVehicleId);
 
     expect([...app.keyStore.keys.keys()]).toEqual([keyRef]);
   });
@@ -172,16 +163,16 @@ describe("deleteVehicle", () => {
     const app = await createTwoCarApp();
     const session = app.services.connection.getSession();
 
-    await runAction(app, "deleteVehicle", app.inactiveId);
+    await runAction(app, "deleteVehicle", app.otherVehicleId);
 
     expect(app.services.connection.getSession()).toBe(session);
   });
 
   it("releases a car that a pending switch was activating", async () => {
     const app = await createTwoCarApp();
-    void app.services.garage.switchVehicle(app.inactiveId);
+    void app.services.garage.switchVehicle(app.otherVehicleId);
 
-    await runAction(app, "deleteVehicle", app.inactiveId);
+    await runAction(app, "deleteVehicle", app.otherVehicleId);
 
     expect(listConnectedModules(app)).toEqual([app.simulatedModule.name]);
   });
@@ -201,16 +192,13 @@ describe("deleteVehicle", () => {
 describe("the connected module's auto-lock", () => {
   it.each(GARAGE_ACTIONS)("is turned off before %s", async (action) => {
     const app = await createTwoCarApp();
-    await app.services.vehicles.updateVehicle(app.activeId, {
-      proximityEnabled: true,
-    });
-    await app.clock.advanceTime(SETTLE_MS);
+    await setProximityEnabled(app, true);
     expect(app.simulatedModule.store.getState().autoLock).toBe(true);
 
     await runAction(
       app,
       action,
-      action === "switchVehicle" ? app.inactiveId : app.activeId,
+      action === "switchVehicle" ? app.otherVehicleId : app.vehicleId,
     );
 
     expect(app.simulatedModule.store.getState().autoLock).toBe(false);

@@ -4,9 +4,9 @@ import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
-import { runCommand } from "@/test/keyActions";
+import { dropLink, runCommand } from "@/test/keyActions";
 import { restartApp, SETTLE_MS } from "@/test/launchApp";
-import { interceptFrames } from "@/test/linkTraffic";
+import { dropFramesAfterReply } from "@/test/linkTraffic";
 import { runUntilSettled } from "@/test/runUntilSettled";
 
 const CLIMATE_SETTING = { targetTempC: 18.5, fanLevel: 5, acOn: false };
@@ -59,10 +59,7 @@ describe("the vehicle state", () => {
 
   it("is not changed by a lock that no state frame confirms", async () => {
     const app = await createConnectedApp();
-    let frameCount = 0;
-    interceptFrames(app, "toPhone", (packet) =>
-      ++frameCount === 1 ? [packet] : [],
-    );
+    dropFramesAfterReply(app);
 
     const result = await runCommand(app, "lock");
 
@@ -81,8 +78,7 @@ describe("the vehicle state", () => {
   it("survives a restart out of range", async () => {
     const app = await createAppWithRunningEngine();
     await sendClimate(app);
-    app.link.setInRange(app.simulatedModule.id, false);
-    await app.clock.advanceTime(SETTLE_MS);
+    await dropLink(app, SETTLE_MS);
 
     const { services } = await restartApp(app);
 
