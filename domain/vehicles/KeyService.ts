@@ -13,6 +13,10 @@ export class KeyService {
     private readonly crypto: CryptoProvider,
   ) {}
 
+  isKeyMissing(keyRef: string): boolean {
+    return this.store.getState().missingKeyRefs.includes(keyRef);
+  }
+
   /** Resolves with null if the key is missing. Rejects if the secure store cannot be read. */
   async readKey(keyRef: string): Promise<Uint8Array | null> {
     const key = await this.keyStore.readKey(keyRef);
@@ -41,7 +45,7 @@ export class KeyService {
 
   private markKeyMissing(keyRef: string): void {
     const { missingKeyRefs } = this.store.getState();
-    if (!missingKeyRefs.includes(keyRef))
+    if (!this.isKeyMissing(keyRef))
       this.store.setState({ missingKeyRefs: [...missingKeyRefs, keyRef] });
   }
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from "vitest";
 import { MINUTE_MS } from "@/core/durations";
+import { reportCarState } from "@/test/alertActions";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import {
   ARRIVAL_MS,
@@ -8,6 +9,7 @@ import {
   RSSI,
 } from "@/test/createProximityApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
+import { interruptLink } from "@/test/keyActions";
 import { launchApp, SETTLE_MS, type TestApp } from "@/test/launchApp";
 import { runUntilSettled } from "@/test/runUntilSettled";
 
@@ -37,6 +39,17 @@ describe("the foreground service", () => {
     await holdSignal(app, RSSI.outOfRange, MINUTE_MS);
 
     expect(isServiceRunning(app)).toBe(false);
+  });
+
+  it("outlasts a brief link drop during a drive", async () => {
+    const app = await createConnectedApp();
+    app.phone.store.setState({ isForeground: false });
+    await reportCarState(app, { engineOn: true });
+
+    await interruptLink(app);
+    await app.clock.advanceTime(MINUTE_MS);
+
+    expect(isServiceRunning(app)).toBe(true);
   });
 
   it("outlasts the link while the parked position is awaited", async () => {
@@ -101,6 +114,15 @@ describe("the foreground service", () => {
     await createConnectedApp(environment);
 
     expect(startService).not.toHaveBeenCalled();
+  });
+
+  it("is not started on activation after location permission was revoked", async () => {
+    const app = await createConnectedApp();
+    app.phone.setPermission("location", "blocked");
+
+    await reactivateApp(app);
+
+    expect(app.crashReporter.errors).toEqual([]);
   });
 
   it("is not started from the background", async () => {
