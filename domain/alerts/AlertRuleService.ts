@@ -21,6 +21,7 @@ interface Dependencies {
 export class AlertRuleService {
   readonly store = createStore<{ rules: AlertRule[] }>(() => ({ rules: [] }));
   private readonly mutex = new Mutex();
+  private hasLoadedRules = false;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -28,6 +29,7 @@ export class AlertRuleService {
     this.store.setState({
       rules: await this.dependencies.repository.listRules(),
     });
+    this.hasLoadedRules = true;
   }
 
   getRule(vehicleId: string, kind: AlertKind): AlertRule {
@@ -62,6 +64,8 @@ export class AlertRuleService {
     if (this.getRule(vehicleId, kind).hasFired === hasFired) return;
     const { repository, storage } = this.dependencies;
     this.patchRule(vehicleId, kind, { hasFired });
+    // After a failed load, `store` holds defaults that must not replace the owner's limits.
+    if (!this.hasLoadedRules) return;
     void storage.trackWrite(
       this.mutex.runExclusive(() =>
         repository.saveRule(this.getRule(vehicleId, kind)),

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { reportCarState } from "@/test/alertActions";
 import {
   type ConnectedApp,
   createConnectedApp,
@@ -44,6 +45,19 @@ describe("AlertRuleService", () => {
     await setBatteryLimit(app, 12);
 
     const restartedApp = await restartApp(app);
+
+    expect(getBatteryLimit(restartedApp, app.vehicleId)).toBe(12);
+  });
+
+  it("keeps an edited limit when an alert fires after a failed load", async () => {
+    const app = await createConnectedApp();
+    await setBatteryLimit(app, 12);
+    failSqlStatements(app, "FROM alertRules");
+    const appWithoutRules = await restartApp(app);
+    app.sqlDriver.onStatement = null;
+
+    await reportCarState(appWithoutRules, { batteryV: 11 });
+    const restartedApp = await restartApp(appWithoutRules);
 
     expect(getBatteryLimit(restartedApp, app.vehicleId)).toBe(12);
   });
