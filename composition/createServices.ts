@@ -65,7 +65,6 @@ export function createServices(adapters: Adapters, t: TFunction) {
     lifecycle: adapters.lifecycle,
     location: adapters.location,
     network: adapters.network,
-    notifier: adapters.notifier,
     systemSettings: adapters.systemSettings,
   };
 }

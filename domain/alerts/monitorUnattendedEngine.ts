@@ -38,6 +38,11 @@ export function monitorUnattendedEngine({
     return (nowMs - (startTimesMs.get(vehicleId) ?? nowMs)) / MINUTE_MS;
   }
 
+  function hasCountExpired(vehicleId: string): boolean {
+    const limitMinutes = alertRules.getThreshold(vehicleId, KIND);
+    return getUnattendedMinutes(vehicleId) >= limitMinutes;
+  }
+
   function scheduleAlert(vehicleId: string): void {
     const limitMinutes = alertRules.getThreshold(vehicleId, KIND);
     const remainingMinutes = Math.max(
@@ -50,20 +55,16 @@ export function monitorUnattendedEngine({
     );
   }
 
-  vehicleStates.events.on("frameApplied", (state, previous) => {
-    const { vehicleId, engineOn } = state;
+  vehicleStates.events.on("frameApplied", ({ vehicleId, engineOn }) => {
     if (!engineOn) {
       startTimesMs.delete(vehicleId);
       alertRules.setFired(vehicleId, KIND, false);
       return;
     }
     if (!startTimesMs.has(vehicleId)) restartCount(vehicleId);
-    const minutes = getUnattendedMinutes(vehicleId);
-    if (minutes < alertRules.getThreshold(vehicleId, KIND)) return;
-    // A count that expired before this connection belongs to an earlier departure.
-    if (previous === null) restartCount(vehicleId);
-    else
-      alerts.raiseAlert({ vehicleId, kind: KIND, value: Math.floor(minutes) });
+    if (!hasCountExpired(vehicleId)) return;
+    const value = Math.floor(getUnattendedMinutes(vehicleId));
+    alerts.raiseAlert({ vehicleId, kind: KIND, value });
   });
 
   signal.events.on("phoneNear", (vehicleId) => {
@@ -71,8 +72,14 @@ export function monitorUnattendedEngine({
     alertRules.setFired(vehicleId, KIND, false);
   });
 
-  connection.events.on("disconnected", (vehicleId, isReleased) => {
-    if (!isReleased && startTimesMs.has(vehicleId)) scheduleAlert(vehicleId);
+  // A count that expired before this connection belongs to an earlier departure.
+  connection.events.on("connected", (vehicleId) => {
+    if (hasCountExpired(vehicleId)) restartCount(vehicleId);
+  });
+
+  connection.events.on("reconnectionAwaited", (vehicleId) => {
+    if (vehicleStates.getExpectedState(vehicleId)?.engineOn)
+      scheduleAlert(vehicleId);
   });
 
   // After an app restart, the scheduled alert is the only record of the count.

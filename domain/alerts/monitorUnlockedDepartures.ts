@@ -63,9 +63,9 @@ export function monitorUnlockedDepartures({
       alerts.cancelAlerts(({ kind }) => kind === "autoLockBlocked");
   }
 
-  connection.events.on("disconnected", (vehicleId, isReleased) => {
-    const state = vehicleStates.getVehicleState(vehicleId);
-    if (isReleased || state === null || state.locked) return;
+  connection.events.on("reconnectionAwaited", (vehicleId) => {
+    const state = vehicleStates.getExpectedState(vehicleId);
+    if (state === null || state.locked) return;
     scheduleLinkLossAlert(state);
     cancelBlockedAlertIfBluetoothOff();
   });
@@ -83,7 +83,10 @@ export function monitorUnlockedDepartures({
   });
 
   signal.events.on("phoneNear", endDeparture);
-  vehicleStates.events.on("frameApplied", ({ vehicleId, locked }) => {
+  vehicleStates.events.on("frameApplied", (state) => {
+    const { vehicleId, locked, engineOn } = state;
     if (locked) endDeparture(vehicleId);
+    // A drive also ends a departure: a phone in a bag may never count as near.
+    if (engineOn) alertRules.setFired(vehicleId, "unlockedUnattended", false);
   });
 }

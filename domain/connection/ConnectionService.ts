@@ -73,8 +73,9 @@ export class ConnectionService {
   runDisconnected<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       this.isSuspended = true;
+      const session = this.getSession();
+      const releasedKeyRef = session && this.connector?.vehicle.keyRef;
       try {
-        const session = this.getSession();
         if (session !== null) {
           await waitUntilSettled(
             this.dependencies.clock,
@@ -87,6 +88,9 @@ export class ConnectionService {
       } finally {
         this.isSuspended = false;
         this.updateConnector();
+        const vehicle = this.getPairedVehicle();
+        if (vehicle !== null && vehicle.keyRef === releasedKeyRef)
+          this.events.emit("reconnectionAwaited", vehicle.id);
       }
     });
   }
@@ -115,8 +119,7 @@ export class ConnectionService {
   private getPairedVehicle(): Vehicle | null {
     const { keys, vehicles } = this.dependencies;
     const vehicle = vehicles.getActiveVehicle();
-    const { missingKeyRefs } = keys.store.getState();
-    return vehicle && !missingKeyRefs.includes(vehicle.keyRef) ? vehicle : null;
+    return vehicle && !keys.isKeyMissing(vehicle.keyRef) ? vehicle : null;
   }
 
   private startConnector(vehicle: Vehicle): void {

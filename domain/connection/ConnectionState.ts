@@ -26,6 +26,8 @@ export interface ConnectionEvents {
   connected(vehicleId: string, restoredLinkLostAt: number | null): void;
   /** Follows each `connected`. `isReleased` means that the app let go of the car on purpose. */
   disconnected(vehicleId: string, isReleased: boolean): void;
+  /** Follows a link drop, or a release after which the car is still active, such as a failed pairing. */
+  reconnectionAwaited(vehicleId: string): void;
   stateReported(report: StateReport): void;
   eventReported(event: ModuleEvent): void;
   autoLockChanged(vehicleId: string, isEnabled: boolean): void;

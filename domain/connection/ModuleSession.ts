@@ -53,9 +53,10 @@ interface SessionOptions extends ChannelOptions {
 /** Authenticates one connection: runs `sync`, then passes on only verified, fresh messages. */
 export class ModuleSession {
   hasSynced = false;
-  /** The `autoLock` value that the module has acknowledged. */
+  /** True only while the module is certain to have `autoLock` on. */
   isAutoLockEnabled = false;
   private isAutoLockRequested = false;
+  private autoLockUpdate = Promise.resolve();
   private hasEnded = false;
   private syncId: string | null = null;
   private failedTagCount = 0;
@@ -100,21 +101,29 @@ export class ModuleSession {
     return this.options.connection.readRssi();
   }
 
-  /** Sends `setAutoLock` if `shouldAutoLock` has changed. */
-  async updateAutoLock(): Promise<void> {
+  /** Sends `setAutoLock` if `shouldAutoLock` has changed. Resolves once the latest one has a result. */
+  updateAutoLock(): Promise<void> {
     const autoLock = this.options.shouldAutoLock();
-    if (!this.hasSynced || autoLock === this.isAutoLockRequested) return;
+    if (this.hasSynced && autoLock !== this.isAutoLockRequested)
+      this.autoLockUpdate = this.requestAutoLock(autoLock);
+    return this.autoLockUpdate;
+  }
+
+  private async requestAutoLock(autoLock: boolean): Promise<void> {
     this.isAutoLockRequested = autoLock;
+    // The module can execute a request whose reply is lost.
+    if (!autoLock) this.publishAutoLock(false);
     const result = await this.sendRequest(
       { cmd: "setAutoLock", args: { autoLock } },
       this.options.persistCounters,
     );
-    if (result.type !== "reply" || !result.ok) {
-      this.endSession("outOfSync");
-      return;
-    }
-    this.isAutoLockEnabled = autoLock;
-    this.options.onAutoLockChange(autoLock);
+    if (result.type !== "reply" || !result.ok) this.endSession("outOfSync");
+    else if (autoLock && this.isAutoLockRequested) this.publishAutoLock(true);
+  }
+
+  private publishAutoLock(isEnabled: boolean): void {
+    this.isAutoLockEnabled = isEnabled;
+    this.options.onAutoLockChange(isEnabled);
   }
 
   private handleValue(value: Uint8Array): void {

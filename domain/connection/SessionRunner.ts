@@ -78,21 +78,20 @@ export class SessionRunner {
         // A module forgets `autoLock` together with the key.
         if (reason === "unpaired")
           events.emit("autoLockChanged", vehicleId, false);
-        if (session.hasSynced) {
-          this.setLinkLostAt(
-            reason === "linkLost" ? clock.getWallTimeMs() : null,
-          );
-          events.emit(
-            "disconnected",
-            vehicleId,
-            reason === "released" || reason === "unpaired",
-          );
-        }
+        if (session.hasSynced) this.publishDisconnection(reason);
         vehicles.setLinkFields(vehicleId, this.record);
       },
     });
     this.session = session;
     session.startSession();
+  }
+
+  private publishDisconnection(reason: SessionEndReason): void {
+    const { clock, events } = this.dependencies;
+    const isReleased = reason === "released" || reason === "unpaired";
+    this.setLinkLostAt(reason === "linkLost" ? clock.getWallTimeMs() : null);
+    events.emit("disconnected", this.vehicle.id, isReleased);
+    if (!isReleased) events.emit("reconnectionAwaited", this.vehicle.id);
   }
 
   private setLinkLostAt(linkLostAt: number | null): void {

@@ -1,11 +1,9 @@
 import { createStore } from "zustand/vanilla";
-import { MINUTE_MS, SECOND_MS } from "@/core/durations";
+import { MINUTE_MS } from "@/core/durations";
 import type { Unsubscribe } from "@/core/Unsubscribe";
 import type { ConnectionService } from "@/domain/connection/ConnectionService";
-import {
-  MAX_ACCURACY_M,
-  type ParkingTrigger,
-} from "@/domain/parking/ParkedLocation";
+import { isFixUsable } from "@/domain/parking/isFixUsable";
+import type { ParkingTrigger } from "@/domain/parking/ParkedLocation";
 import type { ParkedLocationService } from "@/domain/parking/ParkedLocationService";
 import type { Clock } from "@/domain/ports/Clock";
 import type {
@@ -17,8 +15,6 @@ import type { VehicleService } from "@/domain/vehicles/VehicleService";
 import type { VehicleStateService } from "@/domain/vehicles/VehicleStateService";
 
 export const FIX_TIMEOUT_MS = 2 * MINUTE_MS;
-/** The OS can begin with a cached fix from where the phone was earlier. */
-const MAX_FIX_AGE_MS = 15 * SECOND_MS;
 
 interface FixRequest {
   vehicleId: string;
@@ -60,7 +56,7 @@ export class ParkingTracker {
     );
     connection.events.on("disconnected", (vehicleId, isReleased) => {
       const isEngineOff =
-        vehicleStates.getVehicleState(vehicleId)?.engineOn === false;
+        vehicleStates.getExpectedState(vehicleId)?.engineOn === false;
       if (isEngineOff && !isReleased)
         this.requestFix({ vehicleId, trigger: "linkDrop" });
     });
@@ -89,10 +85,7 @@ export class ParkingTracker {
   private handleFix(fix: LocationFix): void {
     const { clock, parking } = this.dependencies;
     const { fixRequest } = this.store.getState();
-    const isUsable =
-      fix.accuracyM <= MAX_ACCURACY_M &&
-      clock.getWallTimeMs() - fix.at <= MAX_FIX_AGE_MS;
-    if (fixRequest === null || !isUsable) return;
+    if (fixRequest === null || !isFixUsable(fix, clock.getWallTimeMs())) return;
     parking.recordFix(fixRequest.vehicleId, fix, fixRequest.trigger);
     this.endRequest();
   }

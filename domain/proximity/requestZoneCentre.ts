@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@/core/durations";
 import type { Unsubscribe } from "@/core/Unsubscribe";
-import { MAX_ACCURACY_M } from "@/domain/parking/ParkedLocation";
+import { isFixUsable } from "@/domain/parking/isFixUsable";
 import type { Clock } from "@/domain/ports/Clock";
 import type {
   Coordinates,
@@ -8,8 +8,6 @@ import type {
 } from "@/domain/ports/LocationProvider";
 
 export const ZONE_FIX_TIMEOUT_MS = 20 * SECOND_MS;
-/** The OS can begin with a cached fix from where the phone was earlier. */
-const MAX_FIX_AGE_MS = 15 * SECOND_MS;
 
 /** Calls `onResult` once, unless cancelled: with the phone's position, or with null after the timeout. */
 export function requestZoneCentre(
@@ -20,10 +18,7 @@ export function requestZoneCentre(
     finishRequest(null),
   );
   const stopWatching = location.watchPosition((fix) => {
-    if (
-      fix.accuracyM <= MAX_ACCURACY_M &&
-      clock.getWallTimeMs() - fix.at <= MAX_FIX_AGE_MS
-    )
+    if (isFixUsable(fix, clock.getWallTimeMs()))
       finishRequest({ lat: fix.lat, lng: fix.lng });
   });
 

@@ -1,5 +1,6 @@
 import { createNanoEvents } from "nanoevents";
 import { createStore } from "zustand/vanilla";
+import type { CommandName } from "@/domain/commands/Command";
 import type { CommandDispatcher } from "@/domain/commands/CommandDispatcher";
 import type { ConnectionService } from "@/domain/connection/ConnectionService";
 import type { VehicleStateRepository } from "@/domain/ports/Repositories";
@@ -9,10 +10,17 @@ import {
   type VehicleState,
 } from "@/domain/vehicles/VehicleState";
 
+const COMMAND_EFFECTS: Partial<Record<CommandName, Partial<VehicleState>>> = {
+  lock: { locked: true },
+  unlock: { locked: false },
+  start: { engineOn: true },
+  stop: { engineOn: false },
+};
+
 interface VehicleStateEvents {
   /** `previous` is the preceding frame of the same connection, or null for its first. */
   frameApplied(state: VehicleState, previous: VehicleState | null): void;
-  /** The module has acknowledged a setting that state frames do not carry. */
+  /** A setting that state frames do not carry has changed. */
   settingApplied(state: VehicleState): void;
 }
 
@@ -29,12 +37,21 @@ export class VehicleStateService {
   );
   readonly events = createNanoEvents<VehicleStateEvents>();
   private liveVehicleId: string | null = null;
+  /** By vehicle id: the effects of the commands acknowledged since its last state frame. */
+  private readonly unreportedChanges = new Map<string, Partial<VehicleState>>();
 
   constructor(private readonly dependencies: Dependencies) {
     const { commands, connection } = dependencies;
     connection.events.on("stateReported", (report) => this.applyReport(report));
     connection.events.on("disconnected", () => {
       this.liveVehicleId = null;
+    });
+    commands.events.on("commandFinished", ({ vehicleId, command }, outcome) => {
+      if (outcome.status !== "ok") return;
+      this.unreportedChanges.set(vehicleId, {
+        ...this.unreportedChanges.get(vehicleId),
+        ...COMMAND_EFFECTS[command],
+      });
     });
     commands.events.on("climateAcknowledged", (vehicleId, setting) => {
       this.applySetting(vehicleId, {
@@ -63,6 +80,12 @@ export class VehicleStateService {
       : this.getVehicleState(this.liveVehicleId);
   }
 
+  /** For decisions at a link drop, which can fall between a reply and its state frame. Not for display. */
+  getExpectedState(vehicleId: string): VehicleState | null {
+    const state = this.getVehicleState(vehicleId);
+    return state && { ...state, ...this.unreportedChanges.get(vehicleId) };
+  }
+
   private applyReport(report: StateReport): void {
     const previous = this.getLiveState();
     const state = applyStateReport(
@@ -70,6 +93,7 @@ export class VehicleStateService {
       report,
     );
     this.liveVehicleId = report.vehicleId;
+    this.unreportedChanges.delete(report.vehicleId);
     this.setVehicleState(state);
     this.events.emit("frameApplied", state, previous);
   }

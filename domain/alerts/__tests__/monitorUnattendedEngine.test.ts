@@ -5,10 +5,12 @@ import {
   addVehicle,
   type ConnectedApp,
   createConnectedApp,
+  switchVehicle,
 } from "@/test/createConnectedApp";
 import { holdSignal, RSSI } from "@/test/createProximityApp";
-import { dropLink, restoreLink } from "@/test/keyActions";
+import { dropLink, restoreLink, runCommand } from "@/test/keyActions";
 import { restartApp } from "@/test/launchApp";
+import { dropFramesAfterReply } from "@/test/linkTraffic";
 
 const KIND = "engineRunningUnattended";
 
@@ -125,5 +127,42 @@ describe("engineRunningUnattended after link loss", () => {
     await app.clock.advanceTime(31 * MINUTE_MS);
 
     expect(await listAlerts(app)).toMatchObject([{ value: 40 }]);
+  });
+});
+
+describe("engineRunningUnattended when the link drops before the next state frame", () => {
+  it("fires after an acknowledged start", async () => {
+    const app = await createConnectedApp();
+    await reportCarState(app, { locked: true });
+    dropFramesAfterReply(app);
+
+    await runCommand(app, "start");
+    await dropLink(app, 21 * MINUTE_MS);
+
+    expect(await listAlerts(app)).toMatchObject([{ kind: KIND }]);
+  });
+
+  it("does not fire after an acknowledged stop", async () => {
+    const app = await createRunningApp();
+    await reportCarState(app, { locked: true });
+    dropFramesAfterReply(app);
+
+    await runCommand(app, "stop");
+    await dropLink(app, 21 * MINUTE_MS);
+
+    expect(await listAlerts(app)).toEqual([]);
+  });
+
+  it("restarts a count that expired while another car was active", async () => {
+    const app = await createRunningApp();
+    await addVehicle(app, app.secondModule);
+    app.simulatedModule.updateCar({ engineOn: false });
+    await app.clock.advanceTime(21 * MINUTE_MS);
+    dropFramesAfterReply(app);
+
+    await switchVehicle(app, app.vehicleId);
+    await dropLink(app, 19 * MINUTE_MS);
+
+    expect(await listAlerts(app)).toEqual([]);
   });
 });

@@ -2,7 +2,11 @@ import { describe, expect, it, vi } from "vitest";
 import { MINUTE_MS } from "@/core/durations";
 import { RELEASE_TIMEOUT_MS } from "@/domain/connection/ConnectionService";
 import { COMMAND_TIMEOUT_MS } from "@/domain/connection/RequestChannel";
-import { createConnectedApp, createTwoCarApp } from "@/test/createConnectedApp";
+import {
+  createConnectedApp,
+  createTwoCarApp,
+  switchVehicle,
+} from "@/test/createConnectedApp";
 import { setProximityEnabled } from "@/test/createProximityApp";
 import { getLinkStatus, interruptLink, runCommand } from "@/test/keyActions";
 import { launchApp, SETTLE_MS } from "@/test/launchApp";
@@ -133,6 +137,18 @@ describe("the module's auto-lock", () => {
     expect(app.services.vehicles.getActiveVehicle()?.id).toBe(
       app.otherVehicleId,
     );
+  });
+
+  it("is off after a switch that begins while setAutoLock is queued", async () => {
+    const app = await createAppWithAutoLock();
+    void app.services.commands.sendCommand("lightsFlash");
+    await app.services.vehicles.updateVehicle(app.vehicleId, {
+      proximityEnabled: false,
+    });
+
+    await switchVehicle(app, app.otherVehicleId);
+
+    expect(app.simulatedModule.store.getState().autoLock).toBe(false);
   });
 
   it("is on again after a task that failed while disconnected", async () => {

@@ -8,7 +8,8 @@ import {
   switchVehicle,
 } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
-import { dropLink } from "@/test/keyActions";
+import { dropLink, runCommand } from "@/test/keyActions";
+import { dropFramesAfterReply } from "@/test/linkTraffic";
 import {
   CAR_POSITION,
   getParkedLocation,
@@ -46,6 +47,17 @@ describe("a link drop", () => {
     await dropLink(app);
 
     expect(getParkedLocation(app)).toBeNull();
+  });
+
+  it("saves the position after a stop that no state frame has confirmed", async () => {
+    const app = await createConnectedApp();
+    await reportCarState(app, { engineOn: true });
+    dropFramesAfterReply(app);
+
+    await runCommand(app, "stop");
+    await dropLink(app);
+
+    expect(getParkedLocation(app)).toMatchObject(CAR_POSITION);
   });
 
   it.each([

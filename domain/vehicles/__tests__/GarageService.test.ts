@@ -177,6 +177,17 @@ describe("deleteVehicle", () => {
     expect(listConnectedModules(app)).toEqual([app.simulatedModule.name]);
   });
 
+  it("causes no failed write for a command in flight", async () => {
+    const app = await createConnectedApp();
+    app.simulatedModule.setSilent(true);
+    void app.services.commands.sendCommand("unlock");
+    await app.clock.advanceTime(SETTLE_MS);
+
+    await runAction(app, "deleteVehicle", app.vehicleId);
+
+    expect(app.crashReporter.errors).toEqual([]);
+  });
+
   it("keeps the car if its key cannot be deleted", async () => {
     const app = await createConnectedApp();
     failKeyStoreMethod(app, "deleteKey");
