@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   Colors,
-  PaintColors,
   Radius,
   ScalePressable,
   Spacing,
+  SwatchColors,
 } from "@/design-system";
 import { PAINTS, type Paint } from "@/domain/vehicles/Vehicle";
 
@@ -37,7 +37,7 @@ export function PaintPicker({ value, onChange }: PaintPickerProps) {
           style={[styles.ring, paint === value && styles.selectedRing]}
         >
           <View
-            style={[styles.swatch, { backgroundColor: PaintColors[paint] }]}
+            style={[styles.swatch, { backgroundColor: SwatchColors[paint] }]}
           />
         </ScalePressable>
       ))}
