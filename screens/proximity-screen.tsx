@@ -3,6 +3,7 @@ import { BackgroundNotes } from "@/components/proximity/background-notes";
 import { useServices } from "@/composition/ServicesProvider";
 import { RowGroup, Screen } from "@/design-system";
 import { useActiveVehicle } from "@/screens/hooks/useActiveVehicle";
+import { usePermissionRefresh } from "@/screens/hooks/usePermissionRefresh";
 import { ExclusionZoneSwitch } from "@/screens/proximity/exclusion-zone-switch";
 import { KeyCheckSection } from "@/screens/proximity/key-check-section";
 import { LiveSignalMeter } from "@/screens/proximity/live-signal-meter";
@@ -14,6 +15,7 @@ export function ProximityScreen() {
   const { t } = useTranslation();
   const { appInfo } = useServices();
   const vehicle = useActiveVehicle();
+  usePermissionRefresh();
 
   return (
     <Screen

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { View } from "react-native";
 import type { CarMapProps } from "@/components/locate/car-map";
 import { SECOND_MS } from "@/core/durations";
 import type { PhoneState } from "@/dev/phone/PhoneState";
 import type { TestApp } from "@/test/launchApp";
 import { advanceApp, renderApp } from "@/test/render-app";
+import { pressControl } from "@/test/screen-actions";
 
 /** Mounts the app on Locate. The map is a plain View that records its props and loads no tiles by itself. */
 export async function openLocate(app: TestApp, { hasMap = true } = {}) {
@@ -17,8 +18,7 @@ export async function openLocate(app: TestApp, { hasMap = true } = {}) {
   }
 
   await renderApp(app, hasMap ? CarMap : null);
-  fireEvent.press(screen.getByRole("tab", { name: "Locate" }));
-  await advanceApp(app);
+  await pressControl(app, "tab", "Locate");
   return {
     CarMap,
     getMapProps,

@@ -14,12 +14,20 @@ export async function renderConnectedApp(): Promise<ConnectedApp> {
   return app;
 }
 
-export async function pressButton(
+export async function pressControl(
+  app: TestApp,
+  role: "button" | "switch" | "radio" | "tab",
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceApp(app);
+}
+
+export function pressButton(
   app: TestApp,
   name: string | RegExp,
 ): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceApp(app);
+  return pressControl(app, "button", name);
 }
 
 export async function holdButton(app: TestApp, name: string): Promise<void> {

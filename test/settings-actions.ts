@@ -1,20 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import type { Vehicle } from "@/domain/vehicles/Vehicle";
 import {
   type ConnectedApp,
   createConnectedApp,
 } from "@/test/createConnectedApp";
-import { restartApp, type TestApp } from "@/test/launchApp";
-import { advanceApp, renderApp } from "@/test/render-app";
-import { pressButton } from "@/test/screen-actions";
-
-export async function pressControl(
-  app: TestApp,
-  role: "switch" | "radio" | "tab",
-  name: string,
-): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceApp(app);
-}
+import { restartApp } from "@/test/launchApp";
+import { renderApp } from "@/test/render-app";
+import { pressButton, pressControl } from "@/test/screen-actions";
 
 /** Mounts `app`, by default a newly connected one, and opens Vehicle settings. */
 export async function openVehicleSettings(
@@ -24,6 +16,15 @@ export async function openVehicleSettings(
   await renderApp(connectedApp);
   await pressButton(connectedApp, "Vehicle settings");
   return connectedApp;
+}
+
+/** Mounts `app` and opens Proximity. */
+export async function openProximityScreen(
+  app: ConnectedApp,
+): Promise<ConnectedApp> {
+  await openVehicleSettings(app);
+  await pressButton(app, /Proximity/);
+  return app;
 }
 
 /** Mounts `app`, by default a newly connected one, and opens App settings. */
@@ -43,4 +44,11 @@ export async function restartRenderedApp(
 ): Promise<ConnectedApp> {
   screen.unmount();
   return { ...(await restartApp(app)), vehicleId: app.vehicleId };
+}
+
+export function getSavedVehicle({
+  services,
+  vehicleId,
+}: ConnectedApp): Vehicle {
+  return services.vehicles.requireVehicle(vehicleId);
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { listAlerts, reportCarState } from "@/test/alertActions";
 import {
   addVehicle,
@@ -7,14 +7,13 @@ import {
 } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
 import type { TestApp } from "@/test/launchApp";
-import { advanceApp, renderApp } from "@/test/render-app";
-import { pressButton } from "@/test/screen-actions";
+import { renderApp } from "@/test/render-app";
+import { pressButton, pressControl } from "@/test/screen-actions";
 import { failSqlStatements } from "@/test/storageFaults";
 
 async function renderAlerts<App extends TestApp>(app: App): Promise<App> {
   await renderApp(app);
-  fireEvent.press(screen.getByRole("tab", { name: /^Alerts/ }));
-  await advanceApp(app);
+  await pressControl(app, "tab", /^Alerts/);
   return app;
 }
 

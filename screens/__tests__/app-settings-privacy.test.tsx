@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import type { AppInfo } from "@/domain/ports/AppInfo";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
-import { holdButton, pressButton } from "@/test/screen-actions";
-import { openAppSettings, pressControl } from "@/test/settings-actions";
+import { holdButton, pressButton, pressControl } from "@/test/screen-actions";
+import { openAppSettings } from "@/test/settings-actions";
 
 const CONFIRM_START = "Confirm engine start";
 

@@ -5,12 +5,8 @@ import { createConnectedApp } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
 import type { TestApp } from "@/test/launchApp";
 import { renderEmptyGarage } from "@/test/pairing-actions";
-import { pressButton } from "@/test/screen-actions";
-import {
-  openAppSettings,
-  pressControl,
-  restartRenderedApp,
-} from "@/test/settings-actions";
+import { pressButton, pressControl } from "@/test/screen-actions";
+import { openAppSettings, restartRenderedApp } from "@/test/settings-actions";
 import { throwStorageError } from "@/test/throwStorageError";
 
 /** Resolves with the notifications that a 50 °C interior causes in the background. */

@@ -1,10 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { SECOND_MS } from "@/core/durations";
 import { VEHICLE_DEFAULTS } from "@/domain/vehicles/Vehicle";
-import {
-  getSavedVehicle,
-  openProximityScreen,
-} from "@/screens/__tests__/proximity-actions";
 import type { ConnectedApp } from "@/test/createConnectedApp";
 import {
   createProximityApp,
@@ -12,6 +8,7 @@ import {
   RSSI,
 } from "@/test/createProximityApp";
 import { pressButton } from "@/test/screen-actions";
+import { getSavedVehicle, openProximityScreen } from "@/test/settings-actions";
 import { failSqlStatements } from "@/test/storageFaults";
 
 /** Longer than either step, and than the auto-lock delay. */

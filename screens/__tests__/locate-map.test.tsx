@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { TILE_TIMEOUT_MS } from "@/screens/hooks/useCarMap";
 import { openLocate, updatePhone } from "@/test/open-locate";
@@ -9,7 +9,7 @@ import {
   movePhone,
 } from "@/test/parkingActions";
 import { advanceApp } from "@/test/render-app";
-import { pressButton } from "@/test/screen-actions";
+import { pressButton, pressControl } from "@/test/screen-actions";
 
 const COORDINATES = "51.50735, -0.12776";
 
@@ -163,8 +163,7 @@ describe("the position and heading watchers", () => {
   it("stop on another tab", async () => {
     const { app } = await renderLocate();
 
-    fireEvent.press(screen.getByRole("tab", { name: "Home" }));
-    await advanceApp(app);
+    await pressControl(app, "tab", "Home");
 
     expect(app.phone.store.getState().locationWatcherCount).toBe(0);
   });

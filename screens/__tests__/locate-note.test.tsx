@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { MAX_NOTE_LENGTH } from "@/domain/parking/noteSchema";
 import { openLocate } from "@/test/open-locate";
+import { enterText } from "@/test/pairing-actions";
 import { createParkedApp, getParkedLocation } from "@/test/parkingActions";
-import { advanceApp } from "@/test/render-app";
 import { pressButton } from "@/test/screen-actions";
 import { failSqlStatements } from "@/test/storageFaults";
 
@@ -13,8 +13,7 @@ async function renderEditor({ savedNote = "", draft = NOTE } = {}) {
   await app.services.parking.saveNote(app.vehicleId, savedNote);
   await openLocate(app);
   await pressButton(app, /^(Add a|Edit) note/);
-  fireEvent.changeText(screen.getByLabelText("Note"), draft);
-  await advanceApp(app);
+  await enterText(app, "Note", draft);
   return app;
 }
 

@@ -1,14 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { SECOND_MS } from "@/core/durations";
 import type { PhoneState } from "@/dev/phone/PhoneState";
-import {
-  getSavedVehicle,
-  openProximityScreen,
-} from "@/screens/__tests__/proximity-actions";
 import { SAVE_DELAY_MS } from "@/screens/hooks/useThresholdForm";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import { advanceApp } from "@/test/render-app";
 import { pressButton } from "@/test/screen-actions";
+import {
+  getSavedVehicle,
+  openProximityScreen,
+  openVehicleSettings,
+} from "@/test/settings-actions";
 import { failSqlStatements } from "@/test/storageFaults";
 
 describe("the signal meter", () => {
@@ -128,6 +129,15 @@ describe("the key check", () => {
     ).toBeOnTheScreen();
   });
 
+  it("detects location switched off while the app stayed in the foreground", async () => {
+    const app = await openVehicleSettings();
+    app.phone.store.setState({ isLocationServiceEnabled: false });
+
+    await pressButton(app, /Proximity/);
+
+    expect(screen.getByText("Location is off")).toBeOnTheScreen();
+  });
+
   it.each<[string, string, Partial<PhoneState>]>([
     [
       "batteryOptimisation",
@@ -139,8 +149,9 @@ describe("the key check", () => {
   ])("opens the %s settings for “%s”", async (page, title, phoneState) => {
     const app = await createConnectedApp();
     app.phone.store.setState(phoneState);
+    await openProximityScreen(app);
 
-    await pressButton(await openProximityScreen(app), `Fix: ${title}`);
+    await pressButton(app, `Fix: ${title}`);
 
     expect(app.phone.store.getState().openedSettingsPages).toEqual([page]);
   });
@@ -148,8 +159,9 @@ describe("the key check", () => {
   it("opens the Bluetooth settings while Bluetooth is off", async () => {
     const app = await createConnectedApp();
     app.link.setBluetoothState("off");
+    await openProximityScreen(app);
 
-    await pressButton(await openProximityScreen(app), "Fix: Bluetooth is off");
+    await pressButton(app, "Fix: Bluetooth is off");
 
     expect(app.phone.store.getState().openedSettingsPages).toEqual([
       "bluetooth",
@@ -163,8 +175,9 @@ describe("the key check", () => {
   ] as const)("requests the %s permission", async (permission, title) => {
     const app = await createConnectedApp();
     app.phone.setPermission(permission, "denied");
+    await openProximityScreen(app);
 
-    await pressButton(await openProximityScreen(app), `Fix: ${title}`);
+    await pressButton(app, `Fix: ${title}`);
 
     expect(screen.queryByText(title)).not.toBeOnTheScreen();
   });
@@ -173,11 +186,9 @@ describe("the key check", () => {
     const app = await createConnectedApp();
     const { settings } = app.services;
     await settings.updateSettings({ notificationsEnabled: false });
+    await openProximityScreen(app);
 
-    await pressButton(
-      await openProximityScreen(app),
-      "Fix: Notifications are off",
-    );
+    await pressButton(app, "Fix: Notifications are off");
 
     expect(settings.store.getState().notificationsEnabled).toBe(true);
   });

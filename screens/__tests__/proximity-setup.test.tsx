@@ -1,26 +1,22 @@
 import { act, screen } from "@testing-library/react-native";
 import { INITIAL_PHONE_STATE } from "@/dev/phone/PhoneState";
 import { ZONE_FIX_TIMEOUT_MS } from "@/domain/proximity/requestZoneCentre";
-import {
-  getSavedVehicle,
-  openProximityScreen,
-  PROXIMITY_SWITCH,
-  toggleSwitch,
-  ZONE_SWITCH,
-} from "@/screens/__tests__/proximity-actions";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import { createProximityApp } from "@/test/createProximityApp";
 import { advanceApp } from "@/test/render-app";
-import { pressButton } from "@/test/screen-actions";
+import { pressButton, pressControl } from "@/test/screen-actions";
+import { getSavedVehicle, openProximityScreen } from "@/test/settings-actions";
 import { failSqlStatements } from "@/test/storageFaults";
 
+const PROXIMITY_SWITCH = "Unlock and lock automatically";
+const ZONE_SWITCH = "Don’t unlock at home";
 const PHONE_POSITION = INITIAL_PHONE_STATE.position;
 
 describe("the proximity switch", () => {
   it("stays off until the owner has answered about home", async () => {
     const app = await openProximityScreen(await createConnectedApp());
 
-    await toggleSwitch(app, PROXIMITY_SWITCH);
+    await pressControl(app, "switch", PROXIMITY_SWITCH);
 
     expect(screen.getByText("Keep it locked at home?")).toBeOnTheScreen();
     expect(getSavedVehicle(app).proximityEnabled).toBe(false);
@@ -28,7 +24,7 @@ describe("the proximity switch", () => {
 
   it("says to keep the phone on you after the zone is saved", async () => {
     const app = await openProximityScreen(await createConnectedApp());
-    await toggleSwitch(app, PROXIMITY_SWITCH);
+    await pressControl(app, "switch", PROXIMITY_SWITCH);
 
     await pressButton(app, "Save this place as home");
 
@@ -38,7 +34,7 @@ describe("the proximity switch", () => {
   it("turns off without a question", async () => {
     const app = await openProximityScreen(await createProximityApp());
 
-    await toggleSwitch(app, PROXIMITY_SWITCH);
+    await pressControl(app, "switch", PROXIMITY_SWITCH);
 
     expect(getSavedVehicle(app).proximityEnabled).toBe(false);
   });
@@ -46,7 +42,7 @@ describe("the proximity switch", () => {
   describe("after the zone is declined", () => {
     async function declineZone() {
       const app = await openProximityScreen(await createConnectedApp());
-      await toggleSwitch(app, PROXIMITY_SWITCH);
+      await pressControl(app, "switch", PROXIMITY_SWITCH);
       await pressButton(app, "No, unlock at home too");
       return app;
     }
@@ -85,7 +81,8 @@ describe("the proximity switch", () => {
       app.phone.setPermission("location", "undetermined");
       app.phone.setPermission("backgroundLocation", "undetermined");
       app.phone.setPromptAnswer("backgroundLocation", answer);
-      await toggleSwitch(await openProximityScreen(app), PROXIMITY_SWITCH);
+      await openProximityScreen(app);
+      await pressControl(app, "switch", PROXIMITY_SWITCH);
       await pressButton(app, "Allow location");
       return app;
     }
@@ -130,7 +127,7 @@ describe("the exclusion zone switch", () => {
   async function startCapture(accuracyM: number | null) {
     const app = await openProximityScreen(await createConnectedApp());
     app.phone.store.setState({ accuracyM });
-    await toggleSwitch(app, ZONE_SWITCH);
+    await pressControl(app, "switch", ZONE_SWITCH);
     await pressButton(app, "Save this place as home");
     return app;
   }
@@ -169,7 +166,8 @@ describe("the exclusion zone switch", () => {
     const app = await createConnectedApp();
     app.phone.setPermission("location", "blocked");
 
-    await toggleSwitch(await openProximityScreen(app), ZONE_SWITCH);
+    await openProximityScreen(app);
+    await pressControl(app, "switch", ZONE_SWITCH);
 
     expect(screen.getByRole("alert")).toHaveTextContent(
       /Location isn’t allowed/,
@@ -179,7 +177,7 @@ describe("the exclusion zone switch", () => {
   it("removes the zone after a confirmation", async () => {
     const app = await startCapture(20);
 
-    await toggleSwitch(app, ZONE_SWITCH);
+    await pressControl(app, "switch", ZONE_SWITCH);
     await pressButton(app, "Forget home");
 
     expect(getSavedVehicle(app).exclusionZone).toBeNull();

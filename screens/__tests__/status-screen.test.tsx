@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/core/durations";
 import { reportCarState } from "@/test/alertActions";
 import { addVehicle, createConnectedApp } from "@/test/createConnectedApp";
@@ -6,13 +6,12 @@ import { createTestEnvironment } from "@/test/createTestEnvironment";
 import { launchApp, restartApp, type TestApp } from "@/test/launchApp";
 import { dropLink, restoreLink } from "@/test/parkingActions";
 import { advanceApp, renderApp } from "@/test/render-app";
-import { pressButton } from "@/test/screen-actions";
+import { pressButton, pressControl } from "@/test/screen-actions";
 import { failSqlStatements } from "@/test/storageFaults";
 
 async function renderStatus<App extends TestApp>(app: App): Promise<App> {
   await renderApp(app);
-  fireEvent.press(screen.getByRole("tab", { name: "Status" }));
-  await advanceApp(app);
+  await pressControl(app, "tab", "Status");
   return app;
 }
 
@@ -138,7 +137,7 @@ describe("Status charts", () => {
     const app = await renderStatus(await createConnectedApp());
     const queries = recordChartQueries(app);
 
-    fireEvent.press(screen.getByRole("tab", { name: "Home" }));
+    await pressControl(app, "tab", "Home");
     await advanceApp(app, 2 * MINUTE_MS);
 
     expect(queries).toEqual([]);

@@ -5,10 +5,9 @@ import {
   createConnectedApp,
 } from "@/test/createConnectedApp";
 import { enterText } from "@/test/pairing-actions";
-import { pressButton } from "@/test/screen-actions";
+import { pressButton, pressControl } from "@/test/screen-actions";
 import {
   openVehicleSettings,
-  pressControl,
   restartRenderedApp,
 } from "@/test/settings-actions";
 import { throwStorageError } from "@/test/throwStorageError";

@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDeliveredNotifications } from "@/test/alertActions";
-import type { ConnectedApp } from "@/test/createConnectedApp";
 import { enterText } from "@/test/pairing-actions";
 import { advanceApp } from "@/test/render-app";
-import { pressButton } from "@/test/screen-actions";
+import { pressButton, pressControl } from "@/test/screen-actions";
 import {
+  getSavedVehicle,
   openVehicleSettings,
-  pressControl,
   restartRenderedApp,
 } from "@/test/settings-actions";
 import { throwStorageError } from "@/test/throwStorageError";
@@ -17,10 +16,6 @@ const UNUSUAL_NAMES = [
   "a'); DROP TABLE vehicles;--",
   "{{name}} $t(common.back) $&",
 ];
-
-function getVehicle({ services, vehicleId }: ConnectedApp) {
-  return services.vehicles.requireVehicle(vehicleId);
-}
 
 /** Opens Vehicle settings and types into the sheet of the row `label`, without saving. */
 async function editDetail(label: "Name" | "Plate", text: string) {
@@ -69,7 +64,7 @@ describe("Vehicle settings: saving a detail", () => {
     fireEvent(screen.getByLabelText("Plate"), "submitEditing");
     await advanceApp(app);
 
-    expect(getVehicle(app).plate).toBe("AB12 CDE");
+    expect(getSavedVehicle(app).plate).toBe("AB12 CDE");
   });
 
   it("removes a plate that is cleared", async () => {
@@ -113,7 +108,10 @@ describe("Vehicle settings: saving a detail", () => {
     await pressButton(app, "Save");
 
     expect(screen.getByRole("alert", { name: message })).toBeOnTheScreen();
-    expect(getVehicle(app)).toMatchObject({ name: "Blue hatch", plate: null });
+    expect(getSavedVehicle(app)).toMatchObject({
+      name: "Blue hatch",
+      plate: null,
+    });
   });
 });
 
@@ -135,7 +133,7 @@ describe("Vehicle settings: a failed save", () => {
 
     await pressButton(app, "Save");
 
-    expect(getVehicle(app).name).toBe("Family car");
+    expect(getSavedVehicle(app).name).toBe("Family car");
   });
 
   it("leaves the previous paint selected", async () => {

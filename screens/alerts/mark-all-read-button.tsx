@@ -7,7 +7,7 @@ import { useErrorToast } from "@/screens/hooks/useErrorToast";
 export function MarkAllReadButton() {
   const { t } = useTranslation();
   const { alertHistory } = useServices();
-  const runWithErrorToast = useErrorToast("saveFailed");
+  const awaitSave = useErrorToast("saveFailed");
   const hasUnreadAlerts = useStore(
     alertHistory.store,
     ({ unreadCount }) => unreadCount > 0,
@@ -18,7 +18,7 @@ export function MarkAllReadButton() {
       icon="check-all"
       label={t("alerts.markAllRead")}
       disabled={!hasUnreadAlerts}
-      onPress={() => void runWithErrorToast(alertHistory.markAllAlertsRead())}
+      onPress={() => void awaitSave(alertHistory.markAllAlertsRead())}
     />
   );
 }

@@ -1,25 +1,19 @@
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 import { useServices } from "@/composition/ServicesProvider";
 import { Banner } from "@/design-system";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
+import { useIsNotificationPermissionMissing } from "@/screens/hooks/useIsNotificationPermissionMissing";
+import { useSetting } from "@/screens/hooks/useSetting";
 
 /** Shown while notifications are on in the app's settings but the OS does not allow them. */
 export function NotificationsNotice() {
   const { t } = useTranslation();
-  const { permissions, settings } = useServices();
-  const runWithErrorToast = useErrorToast("settingsFailed");
-  const isEnabled = useStore(
-    settings.store,
-    (state) => state.notificationsEnabled,
-  );
-  const permission = useStore(
-    permissions.store,
-    (state) => state.notifications,
-  );
+  const { permissions } = useServices();
+  const awaitSettings = useErrorToast("settingsFailed");
+  const [isEnabled] = useSetting("notificationsEnabled");
+  const isPermissionMissing = useIsNotificationPermissionMissing();
 
-  if (!isEnabled || permission === null || permission === "granted")
-    return null;
+  if (!isEnabled || !isPermissionMissing) return null;
   return (
     <Banner
       tone="accent"
@@ -29,7 +23,7 @@ export function NotificationsNotice() {
       action={{
         label: t("common.fix"),
         onPress: () =>
-          void runWithErrorToast(permissions.fixPermission("notifications")),
+          void awaitSettings(permissions.fixPermission("notifications")),
       }}
     />
   );

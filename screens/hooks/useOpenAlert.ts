@@ -12,7 +12,7 @@ export function useOpenAlert() {
   const { alertHistory, garage, vehicles } = useServices();
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const runWithErrorToast = useErrorToast("saveFailed");
+  const awaitSave = useErrorToast("saveFailed");
 
   return useCallback(
     async ({ alertId, vehicleId }: AlertReference): Promise<void> => {
@@ -26,18 +26,10 @@ export function useOpenAlert() {
         });
         return;
       }
-      void runWithErrorToast(alertHistory.markAlertRead(alertId));
-      if (await runWithErrorToast(garage.switchVehicle(vehicleId)))
+      void awaitSave(alertHistory.markAlertRead(alertId));
+      if (await awaitSave(garage.switchVehicle(vehicleId)))
         navigation.navigate("Tabs", { screen: "Status" }, { pop: true });
     },
-    [
-      alertHistory,
-      garage,
-      navigation,
-      runWithErrorToast,
-      showToast,
-      t,
-      vehicles,
-    ],
+    [alertHistory, awaitSave, garage, navigation, showToast, t, vehicles],
   );
 }

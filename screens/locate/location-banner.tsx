@@ -1,23 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useServices } from "@/composition/ServicesProvider";
 import { Banner, Colors, Radius } from "@/design-system";
-import type { LocationProblem } from "@/domain/parking/findLocationProblem";
-import { useErrorToast } from "@/screens/hooks/useErrorToast";
+import { useFixLocation } from "@/screens/hooks/useFixLocation";
 import { useLocationProblem } from "@/screens/hooks/useLocationProblem";
 
 export function LocationBanner() {
   const { t } = useTranslation();
-  const { permissions, systemSettings } = useServices();
   const problem = useLocationProblem();
-  const runWithErrorToast = useErrorToast("settingsFailed");
+  const fixLocation = useFixLocation();
   if (problem === null) return null;
-
-  const fixActions: Record<LocationProblem, () => Promise<void>> = {
-    serviceOff: () => systemSettings.openSettings("location"),
-    refused: () => permissions.fixPermission("location"),
-    approximate: () => systemSettings.openSettings("app"),
-  };
 
   return (
     <View style={styles.background}>
@@ -28,10 +19,7 @@ export function LocationBanner() {
         }
         title={t(`locate.problems.${problem}.title`)}
         body={t(`locate.problems.${problem}.body`)}
-        action={{
-          label: t("common.fix"),
-          onPress: () => runWithErrorToast(fixActions[problem]()),
-        }}
+        action={{ label: t("common.fix"), onPress: fixLocation }}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import { useServices } from "@/composition/ServicesProvider";
 import { Banner, Button, Sheet } from "@/design-system";
 import { EXCLUSION_RADIUS_M } from "@/domain/proximity/ExclusionZoneMonitor";
 import { findPositionProblem } from "@/domain/proximity/runKeyCheck";
-import { useKeyProblemFixes } from "@/screens/hooks/useKeyProblemFixes";
+import { useFixLocation } from "@/screens/hooks/useFixLocation";
 import { useZoneCapture } from "@/screens/hooks/useZoneCapture";
 
 interface ExclusionZoneSheetProps {
@@ -25,7 +25,7 @@ export function ExclusionZoneSheet({
   const problem = useStore(useServices().permissions.store, ({ location }) =>
     findPositionProblem(location),
   );
-  const fixes = useKeyProblemFixes(vehicleId);
+  const fixLocation = useFixLocation();
   const { status, startCapture } = useZoneCapture({
     vehicleId,
     isEnabled: visible && problem === null,
@@ -48,7 +48,7 @@ export function ExclusionZoneSheet({
           icon="map-marker-off"
           title={t(`proximity.problems.${problem}.title`)}
           body={t("proximity.zone.positionRequired")}
-          action={{ label: t("common.fix"), onPress: fixes[problem] }}
+          action={{ label: t("common.fix"), onPress: fixLocation }}
         />
       )}
       {status === "noFix" && (

@@ -6,16 +6,14 @@ import { type KeyProblem, runKeyCheck } from "@/domain/proximity/runKeyCheck";
 import type { Vehicle } from "@/domain/vehicles/Vehicle";
 import { useIsKeyMissing } from "@/screens/hooks/useIsKeyMissing";
 import { useKeyProblemFixes } from "@/screens/hooks/useKeyProblemFixes";
+import { useSetting } from "@/screens/hooks/useSetting";
 
 export function KeyCheckSection({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
-  const { bluetooth, permissions, settings } = useServices();
+  const { bluetooth, permissions } = useServices();
   const permissionState = useStore(permissions.store);
   const { bluetoothState } = useStore(bluetooth.store);
-  const notificationsEnabled = useStore(
-    settings.store,
-    (state) => state.notificationsEnabled,
-  );
+  const [notificationsEnabled] = useSetting("notificationsEnabled");
   const isKeyMissing = useIsKeyMissing(vehicle.keyRef);
   const fixes = useKeyProblemFixes(vehicle.id);
   const { hasBluetoothAndLocation, problems } = runKeyCheck({

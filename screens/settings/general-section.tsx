@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 import { useServices } from "@/composition/ServicesProvider";
 import {
   Row,
@@ -14,6 +13,7 @@ import {
   TEMPERATURE_UNITS,
 } from "@/domain/settings/temperature";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
+import { useIsNotificationPermissionMissing } from "@/screens/hooks/useIsNotificationPermissionMissing";
 import { useSetting } from "@/screens/hooks/useSetting";
 
 const UNIT_OPTIONS = TEMPERATURE_UNITS.map((value) => ({
@@ -24,16 +24,12 @@ const UNIT_OPTIONS = TEMPERATURE_UNITS.map((value) => ({
 export function GeneralSection() {
   const { t } = useTranslation();
   const { permissions } = useServices();
-  const awaitSettingsPage = useErrorToast("settingsFailed");
+  const awaitSettings = useErrorToast("settingsFailed");
   const [temperatureUnit, saveTemperatureUnit] = useSetting("temperatureUnit");
   const [notificationsEnabled, saveNotificationsEnabled] = useSetting(
     "notificationsEnabled",
   );
-  const isPermissionMissing = useStore(
-    permissions.store,
-    ({ notifications }) =>
-      notifications !== null && notifications !== "granted",
-  );
+  const isPermissionMissing = useIsNotificationPermissionMissing();
 
   async function setNotificationsEnabled(isEnabled: boolean) {
     const isSaved = await saveNotificationsEnabled(isEnabled);
@@ -60,7 +56,7 @@ export function GeneralSection() {
               label={t("common.fix")}
               accessibilityLabel={t("appSettings.notifications.fix")}
               onPress={() =>
-                awaitSettingsPage(permissions.fixPermission("notifications"))
+                awaitSettings(permissions.fixPermission("notifications"))
               }
             />
           }
