@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getAlertIcon } from "@/components/alerts/alert-icon-view";
-import { Row, Spacing, StatusDot, Text } from "@/design-system";
+import { MaxFontScales, Row, Spacing, StatusDot, Text } from "@/design-system";
 import type { Alert } from "@/domain/alerts/Alert";
 import type { TemperatureUnit } from "@/domain/settings/temperature";
 import type { VehicleDetails } from "@/domain/vehicles/Vehicle";
@@ -26,9 +26,13 @@ export function AlertRow({
   const { t } = useTranslation();
   const { icon, tone } = getAlertIcon(alert);
   const { title, detail } = formatAlert(t, alert, vehicle.fuelType, unit);
-  const subtitleLines = showsVehicleName ? [detail, vehicle.name] : [detail];
+  const details = showsVehicleName ? [detail, vehicle.name] : [detail];
   const time = formatClockTime(alert.at);
-  const label = [title, ...subtitleLines, time].join(", ");
+  const label = [title, ...details, time].join(", ");
+  // With larger text, a trailing time leaves too little width for the title's longest word.
+  const isTimeTrailing =
+    useWindowDimensions().fontScale <= MaxFontScales.compact;
+  const subtitleLines = isTimeTrailing ? details : [...details, time];
 
   return (
     <Row
@@ -41,7 +45,7 @@ export function AlertRow({
       onPress={onPress}
       trailing={
         <View style={styles.trailing}>
-          <Text variant="mono">{time}</Text>
+          {isTimeTrailing && <Text variant="mono">{time}</Text>}
           {!alert.read && <StatusDot tone="accent" />}
         </View>
       }

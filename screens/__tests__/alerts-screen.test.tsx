@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { listAlerts, reportCarState } from "@/test/alertActions";
 import {
   addVehicle,
@@ -23,9 +24,16 @@ async function createAppWithAlert(): Promise<ConnectedApp> {
   return app;
 }
 
+function setFontScale(fontScale: number): void {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+}
+
 const UNREAD_ROW = /^Battery is low, .*, unread$/;
 
 describe("Alerts", () => {
+  // React Native's Jest preset starts at 2.
+  beforeEach(() => setFontScale(1));
+
   it("starts empty", async () => {
     await renderAlerts(await createConnectedApp());
 
@@ -39,6 +47,14 @@ describe("Alerts", () => {
     expect(
       screen.getByText("11.6 V, below your 11.8 V limit"),
     ).toBeOnTheScreen();
+  });
+
+  it("moves the time below the detail with large text", async () => {
+    setFontScale(1.8);
+
+    await renderAlerts(await createAppWithAlert());
+
+    expect(screen.getByText(/V limit \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
   it("adds an alert that is raised while it is open", async () => {
