@@ -1,5 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { DistanceFigure } from "@/components/proximity/distance-figure";
+import {
+  DistanceFigure,
+  FIGURE_HEIGHT,
+} from "@/components/proximity/distance-figure";
 import { formatRssi } from "@/components/proximity/signal-view";
 import {
   EmptyState,
@@ -9,6 +12,7 @@ import {
   Row,
   RowGroup,
   Text,
+  useAnnouncement,
 } from "@/design-system";
 import type {
   CalibrationFailure,
@@ -32,32 +36,53 @@ export function CalibrationContent({
   paint: Paint;
 }) {
   const { t } = useTranslation();
+  const textKey = getTextKey(state);
+  const text = { title: t(`${textKey}.title`), body: t(`${textKey}.body`) };
+  // The phases change on a timer, while a screen reader's focus stays on the button.
+  useAnnouncement(text.title, text.body);
 
-  if (state.phase === "succeeded")
-    return <CalibrationResult thresholds={state.thresholds} />;
-  if (state.phase === "failed") {
-    return (
-      <EmptyState
-        icon={FAILURE_ICONS[state.reason]}
-        tone="warning"
-        title={t(`calibration.failures.${state.reason}.title`)}
-        body={t(`calibration.failures.${state.reason}.body`)}
-      />
-    );
+  switch (state.phase) {
+    case "ready":
+      return (
+        <EmptyState
+          {...text}
+          illustration={<DistanceFigure paint={paint} step={state.step} />}
+        />
+      );
+    case "preparing":
+    case "measuring":
+      return (
+        <EmptyState {...text} illustration={<CountdownRings {...state} />} />
+      );
+    case "failed":
+      return (
+        <EmptyState
+          {...text}
+          icon={FAILURE_ICONS[state.reason]}
+          tone="warning"
+        />
+      );
+    case "succeeded":
+      return (
+        <EmptyState
+          {...text}
+          illustration={
+            <Rings size={150} tone="success">
+              <Icon name="check" size={36} color="success" />
+            </Rings>
+          }
+        >
+          <ThresholdList thresholds={state.thresholds} />
+        </EmptyState>
+      );
   }
-  return (
-    <EmptyState
-      illustration={
-        state.phase === "ready" ? (
-          <DistanceFigure paint={paint} step={state.step} />
-        ) : (
-          <CountdownRings {...state} />
-        )
-      }
-      title={t(`calibration.steps.${state.step}.${state.phase}.title`)}
-      body={t(`calibration.steps.${state.step}.${state.phase}.body`)}
-    />
-  );
+}
+
+function getTextKey(state: CalibrationState) {
+  if (state.phase === "succeeded") return "calibration.result";
+  if (state.phase === "failed")
+    return `calibration.failures.${state.reason}` as const;
+  return `calibration.steps.${state.step}.${state.phase}` as const;
 }
 
 function CountdownRings({ phase, remainingSeconds }: Countdown) {
@@ -65,7 +90,11 @@ function CountdownRings({ phase, remainingSeconds }: Countdown) {
   const isMeasuring = phase === "measuring";
 
   return (
-    <Rings tone={isMeasuring ? "accent" : "neutral"} pulsing={isMeasuring}>
+    <Rings
+      size={FIGURE_HEIGHT}
+      tone={isMeasuring ? "accent" : "neutral"}
+      pulsing={isMeasuring}
+    >
       <Text
         role="timer"
         aria-label={t("calibration.remainingTime", { count: remainingSeconds })}
@@ -77,34 +106,20 @@ function CountdownRings({ phase, remainingSeconds }: Countdown) {
   );
 }
 
-function CalibrationResult({
-  thresholds,
-}: {
-  thresholds: ProximityThresholds;
-}) {
+function ThresholdList({ thresholds }: { thresholds: ProximityThresholds }) {
   const { t } = useTranslation();
 
   return (
-    <EmptyState
-      illustration={
-        <Rings size={150} tone="success">
-          <Icon name="check" size={36} color="success" />
-        </Rings>
-      }
-      title={t("calibration.result.title")}
-      body={t("calibration.result.body")}
-    >
-      <RowGroup>
-        {THRESHOLD_NAMES.map((name) => (
-          <Row
-            key={name}
-            title={t(`proximity.thresholds.${name}.label`)}
-            trailing={
-              <Text variant="monoValue">{formatRssi(thresholds[name])}</Text>
-            }
-          />
-        ))}
-      </RowGroup>
-    </EmptyState>
+    <RowGroup>
+      {THRESHOLD_NAMES.map((name) => (
+        <Row
+          key={name}
+          title={t(`proximity.thresholds.${name}.label`)}
+          trailing={
+            <Text variant="monoValue">{formatRssi(thresholds[name])}</Text>
+          }
+        />
+      ))}
+    </RowGroup>
   );
 }

@@ -6,6 +6,8 @@ import { Colors, Glow, Icon, Rings, Spacing, Tag } from "@/design-system";
 import type { CalibrationStep } from "@/domain/proximity/CalibrationSession";
 import type { Paint } from "@/domain/vehicles/Vehicle";
 
+export const FIGURE_HEIGHT = 190;
+
 /** Where the owner stands in relation to the car for `step`. */
 export function DistanceFigure({
   paint,
@@ -49,7 +51,7 @@ export function DistanceFigure({
 
 const styles = StyleSheet.create({
   figure: {
-    height: 250,
+    height: FIGURE_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

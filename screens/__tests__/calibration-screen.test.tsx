@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { SECOND_MS } from "@/core/durations";
 import { VEHICLE_DEFAULTS } from "@/domain/vehicles/Vehicle";
 import type { ConnectedApp } from "@/test/createConnectedApp";
@@ -61,6 +62,16 @@ describe("CalibrationScreen", () => {
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(screen.getByText(/another pocket/)).toBeOnTheScreen();
+  });
+
+  it("announces the next step", async () => {
+    const app = await openCalibrationScreen();
+
+    await runSteps(app, [-50]);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining("Walk 10 metres away"),
+    );
   });
 
   it("retries from the first step", async () => {

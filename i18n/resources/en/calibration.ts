@@ -52,7 +52,7 @@ export const calibration = {
   failures: {
     unusableSignal: {
       title: "Couldn’t tell near from far",
-      body: "The signal at the door was too weak to unlock the car safely. Try another pocket, such as a front one.",
+      body: "The signal wasn’t clearly stronger at the door. Try another pocket, such as a front one.",
     },
     linkLost: {
       title: "Connection lost",
