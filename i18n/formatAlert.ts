@@ -30,10 +30,7 @@ export function formatAlert(
     case "lowBattery":
       return {
         title: t("alertTexts.lowBattery.title"),
-        detail: t("alertTexts.lowBattery.detail", {
-          value: value.toFixed(1),
-          limit: threshold.toFixed(1),
-        }),
+        detail: formatVoltageDetail(t, value, threshold),
       };
     case "highCabinTemp":
       return {
@@ -75,6 +72,19 @@ export function formatAlert(
         ),
       };
   }
+}
+
+function formatVoltageDetail(
+  t: TFunction,
+  batteryV: number,
+  limitV: number,
+): string {
+  const value = batteryV.toFixed(1);
+  const limit = limitV.toFixed(1);
+  // A module can report hundredths of a volt, which round up to the limit.
+  return value === limit
+    ? t("alertTexts.lowBattery.justBelow", { value })
+    : t("alertTexts.lowBattery.detail", { value, limit });
 }
 
 function formatTemperatureDetail(

@@ -81,6 +81,19 @@ describe("formatAlert", () => {
     );
   });
 
+  it("omits a voltage limit that the value rounds to", () => {
+    const alert: Alert = {
+      ...ALERT,
+      kind: "lowBattery",
+      value: 11.78,
+      threshold: 11.8,
+    };
+
+    const text = formatAlert(t, alert, "petrol", "celsius");
+
+    expect(text.detail).toBe("11.8 V, just below your limit");
+  });
+
   it("omits a °F limit that the value rounds to", () => {
     const text = formatAlert(
       t,

@@ -2,6 +2,7 @@ export const alertTexts = {
   lowBattery: {
     title: "Battery is low",
     detail: "{{value}} V, below your {{limit}} V limit",
+    justBelow: "{{value}} V, just below your limit",
   },
   highCabinTemp: {
     title: "Interior is hot",
