@@ -52,6 +52,7 @@ export function AlertLimitFields({ form, context }: AlertLimitFieldsProps) {
         value={limit}
         error={view.error}
         inputMode={isIntegerLimit(context) ? "numeric" : "decimal"}
+        enterKeyHint="done"
         onChangeText={form.handleChange("limit")}
         onSubmitEditing={form.submitForm}
       />
