@@ -41,7 +41,7 @@ export interface ChartView {
   areaPath: string;
   /** The dotted line across time with no readings. */
   gapPath: string;
-  /** Stand for the segments that are too short to draw. */
+  /** One point for each segment that is too short to draw. */
   isolatedPoints: ReadingPoint[];
   limitY: number | null;
   xScale: ScaleLinear<number, number>;

@@ -2,7 +2,7 @@ export const activity = {
   title: "Activity",
   empty: {
     title: "No activity yet",
-    body: "Lock, unlock or start your car and it will show here.",
+    body: "Lock, unlock or start your car, and you’ll see it listed here.",
   },
   pending: {
     lock: "Locking",

@@ -27,7 +27,7 @@ export const proximity = {
     title: "Don’t unlock at home",
     subtitle: "It still locks as you leave",
     question: "Keep it locked at home?",
-    body: "Moving around indoors can look like walking up to the car. Save where you are now, and it won’t unlock by itself within {{radiusM}} m of here.",
+    body: "Moving around indoors can look like walking up to the car. Save where you are now, and it won’t unlock by itself within {{radiusM}} m of here. Not at home? You can do this later.",
     save: "Save this place as home",
     decline: "No, unlock at home too",
     locating: "Finding your position…",
