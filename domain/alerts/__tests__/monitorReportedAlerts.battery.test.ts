@@ -53,7 +53,7 @@ describe("lowBattery", () => {
     expect(await listAlerts(app)).toEqual([]);
   });
 
-  it("does not repeat while the voltage wavers around the limit", async () => {
+  it("does not repeat while the voltage oscillates around the limit", async () => {
     const app = await createConnectedApp();
 
     for (const batteryV of [11.7, 11.9, 11.7, 11.9, 11.7])

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
 import type { AuthenticationResult } from "@/domain/ports/Authenticator";
 import { createConnectedApp } from "@/test/createConnectedApp";
-import { runCommand } from "@/test/keyActions";
+import { getLinkStatus, interruptLink, runCommand } from "@/test/keyActions";
 import { restartApp, type TestApp } from "@/test/launchApp";
 import { throwStorageError } from "@/test/storageFaults";
 
@@ -81,6 +81,19 @@ describe("confirming start", () => {
     const result = await runCommand(app, "start");
 
     expect(result).toEqual({ status: "notSent", reason: "busy" });
+  });
+
+  it("sends no start on a connection made after the prompt opened", async () => {
+    const app = await createProtectedApp("confirmed");
+    spyOnPrompt(app).mockImplementation(async () => {
+      await interruptLink(app);
+      return "confirmed";
+    });
+
+    const result = await app.services.commands.sendCommand("start");
+
+    expect(result).toEqual({ status: "notSent", reason: "notConnected" });
+    expect(getLinkStatus(app)).toBe("connected");
   });
 
   it("does not prompt for stop", async () => {

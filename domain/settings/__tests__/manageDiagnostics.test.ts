@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from "vitest";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import { createTestEnvironment } from "@/test/createTestEnvironment";
+import { runCommand } from "@/test/keyActions";
 import { restartApp } from "@/test/launchApp";
-import { runUntilSettled } from "@/test/runUntilSettled";
 import { throwStorageError } from "@/test/storageFaults";
 
 async function createAppWithConsent() {
@@ -104,10 +104,10 @@ describe("manageDiagnostics", () => {
   });
 
   it("records a command's outcome as a breadcrumb", async () => {
-    const { clock, crashReporter, services } = await createAppWithConsent();
+    const app = await createAppWithConsent();
 
-    await runUntilSettled(clock, services.commands.sendCommand("lock"));
+    await runCommand(app, "lock");
 
-    expect(crashReporter.breadcrumbs).toContain("manual command lock: ok");
+    expect(app.crashReporter.breadcrumbs).toContain("manual command lock: ok");
   });
 });
