@@ -85,7 +85,11 @@ export const MapColors = {
 export type Tone =
   "neutral" | "accent" | "success" | "warning" | "danger" | "heat";
 
-type ToneColors = { color: ColorName; tint: string; border: string };
+interface ToneColors {
+  color: ColorName;
+  tint: string;
+  border: string;
+}
 
 /** Alpha suffixes of a hex colour: 14% and 35%. */
 const TINT_ALPHA = "24";

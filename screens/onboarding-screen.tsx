@@ -13,7 +13,7 @@ export function OnboardingScreen({
 }: StackScreenProps<"Onboarding">) {
   const { t } = useTranslation();
   const { crashReporter, settings, systemSettings } = useServices();
-  const showSettingsError = useErrorToast("settingsFailed");
+  const awaitSettings = useErrorToast("settingsFailed");
   const {
     step,
     isPending,
@@ -54,7 +54,7 @@ export function OnboardingScreen({
       >
         <Button
           label={t("common.openSettings")}
-          onPress={() => showSettingsError(systemSettings.openSettings("app"))}
+          onPress={() => awaitSettings(systemSettings.openSettings("app"))}
         />
       </Sheet>
     </>

@@ -34,11 +34,11 @@ const SOURCES: Record<CarAngle, Record<Paint, number>> = {
   },
 };
 
-type CarImageProps = {
+interface CarImageProps {
   paint: Paint;
   angle: CarAngle;
   style: ImageProps["style"];
-};
+}
 
 /** A decorative still of the car, fitted inside the box that `style` sizes. */
 export function CarImage({ paint, angle, style }: CarImageProps) {

@@ -10,21 +10,21 @@ export type ButtonVariant =
 
 export type ButtonStatus = "idle" | "pending" | "success" | "error";
 
-export type ButtonState = {
+export interface ButtonState {
   variant?: ButtonVariant;
   /** `pending` also blocks presses. */
   status?: ButtonStatus;
   icon?: IconName;
   disabled?: boolean;
-};
+}
 
-export type ButtonView = {
+export interface ButtonView {
   backgroundColor: string;
   color: ColorName;
   icon?: IconName;
   textVariant: TextVariant;
   isPending: boolean;
-};
+}
 
 type VariantColors = Record<
   "background" | "idle" | "success" | "error",

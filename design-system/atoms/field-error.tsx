@@ -3,7 +3,10 @@ import { Icon } from "@/design-system/atoms/icon";
 import { Text } from "@/design-system/atoms/text";
 import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
 
-type FieldErrorProps = { message: string; detail?: string };
+interface FieldErrorProps {
+  message: string;
+  detail?: string;
+}
 
 export function FieldError({ message, detail }: FieldErrorProps) {
   useAnnouncement(message, detail);

@@ -14,13 +14,13 @@ import {
 import { useTimeout } from "@/design-system/hooks/useTimeout";
 import { Colors, Durations } from "@/design-system/tokens";
 
-export type HoldProps = {
+export interface HoldProps {
   /** Names the screen-reader action that calls `onHoldComplete` without a timed hold. */
   actionLabel: string;
   onHoldComplete: () => void;
   onHoldStart?: () => void;
   onQuickTap?: () => void;
-};
+}
 
 type HoldPressableProps = HoldProps &
   Omit<

@@ -9,7 +9,10 @@ import {
   Tones,
 } from "@/design-system/tokens";
 
-type IconTileProps = { icon: IconName | ReactElement; tone?: Tone };
+interface IconTileProps {
+  icon: IconName | ReactElement;
+  tone?: Tone;
+}
 
 export function IconTile({ icon, tone = "neutral" }: IconTileProps) {
   const color = tone === "neutral" ? "text" : Tones[tone].color;

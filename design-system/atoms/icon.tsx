@@ -6,7 +6,11 @@ import {
   Sizes,
 } from "@/design-system/tokens";
 
-type IconProps = { name: IconName; size?: number; color?: ColorName };
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
 
 /** Decorative: the enclosing control or the adjacent text carries the label. */
 export function Icon({ name, size = Sizes.icon, color = "text" }: IconProps) {

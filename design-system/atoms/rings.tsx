@@ -11,13 +11,13 @@ import Animated, {
 import Svg, { Circle } from "react-native-svg";
 import { Colors, type Tone, Tones } from "@/design-system/tokens";
 
-type RingsProps = {
+interface RingsProps {
   /** The outer diameter. The rings shrink when the parent is shorter. */
   size?: number;
   tone?: Tone;
   pulsing?: boolean;
   children?: ReactNode;
-};
+}
 
 const INNER_SCALE = 0.44;
 const RING_SCALES = [1, 0.72, INNER_SCALE];
@@ -46,7 +46,11 @@ export function Rings({
   );
 }
 
-type CirclesProps = { size: number; color: string; scales: number[] };
+interface CirclesProps {
+  size: number;
+  color: string;
+  scales: number[];
+}
 
 function Circles({ size, color, scales }: CirclesProps) {
   const radius = size / 2;

@@ -2,7 +2,9 @@ import { StyleSheet } from "react-native";
 import { Text } from "@/design-system/atoms/text";
 import { Spacing } from "@/design-system/tokens";
 
-type LabelProps = { children: string };
+interface LabelProps {
+  children: string;
+}
 
 export function SectionLabel({ children }: LabelProps) {
   return (

@@ -10,7 +10,10 @@ import Animated, {
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { type ColorName, Colors, Sizes } from "@/design-system/tokens";
 
-type SpinnerProps = { size?: number; color?: ColorName };
+interface SpinnerProps {
+  size?: number;
+  color?: ColorName;
+}
 
 // The rotation reports activity, so it also runs when reduce-motion is on.
 const ROTATION_TIMING = {

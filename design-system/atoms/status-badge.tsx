@@ -8,7 +8,11 @@ import {
   Tones,
 } from "@/design-system/tokens";
 
-type StatusBadgeProps = { label: string; tone: Tone; detail?: string };
+interface StatusBadgeProps {
+  label: string;
+  tone: Tone;
+  detail?: string;
+}
 
 export function StatusBadge({ label, tone, detail }: StatusBadgeProps) {
   return (

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { Colors } from "@/design-system/tokens";
 
-type StepProgressProps = {
+interface StepProgressProps {
   /** For screen readers. */
   label: string;
   /** One-based. */
   currentStep: number;
   stepCount: number;
-};
+}
 
 export function StepProgress({
   label,

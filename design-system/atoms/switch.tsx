@@ -12,7 +12,10 @@ import {
   Sizes,
 } from "@/design-system/tokens";
 
-export type SwitchState = { value: boolean; disabled?: boolean };
+export interface SwitchState {
+  value: boolean;
+  disabled?: boolean;
+}
 
 type SwitchProps = SwitchState & {
   /** For screen readers. */

@@ -2,13 +2,13 @@ import { Pressable, StyleSheet } from "react-native";
 import { Text } from "@/design-system/atoms/text";
 import { MaxFontScales, Sizes, type Tone } from "@/design-system/tokens";
 
-type TextButtonProps = {
+interface TextButtonProps {
   label: string;
   /** For screen readers, where `label` alone is ambiguous. */
   accessibilityLabel?: string;
   tone?: Tone;
   onPress: () => void;
-};
+}
 
 export function TextButton({
   label,

@@ -1,6 +1,9 @@
 import { useEffect, useLayoutEffect, useMemo, useRef } from "react";
 
-type Timeout = { start: (delayMs: number) => void; cancel: () => void };
+interface Timeout {
+  start: (delayMs: number) => void;
+  cancel: () => void;
+}
 
 /** A restartable timeout that calls the latest `onTimeout` and is cancelled on unmount. */
 export function useTimeout(onTimeout: () => void): Timeout {

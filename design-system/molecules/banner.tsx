@@ -10,13 +10,13 @@ import {
   Tones,
 } from "@/design-system/tokens";
 
-type BannerProps = {
+interface BannerProps {
   tone: Tone;
   icon: IconName;
   title: string;
   body?: string;
   action?: { label: string; onPress: () => void };
-};
+}
 
 export function Banner({ tone, icon, title, body, action }: BannerProps) {
   const { color, tint, border } = Tones[tone];

@@ -9,7 +9,7 @@ import {
   Spacing,
 } from "@/design-system/tokens";
 
-type CodeFieldProps = {
+interface CodeFieldProps {
   /** For screen readers. */
   label: string;
   value: string;
@@ -20,7 +20,7 @@ type CodeFieldProps = {
   disabled?: boolean;
   autoFocus?: boolean;
   ref?: Ref<TextInput>;
-};
+}
 
 const DIGIT_COUNT = 6;
 const DIGIT_INDEXES = Array.from({ length: DIGIT_COUNT }, (_, index) => index);

@@ -10,7 +10,7 @@ import {
   Tones,
 } from "@/design-system/tokens";
 
-type EmptyStateProps = {
+interface EmptyStateProps {
   title: string;
   body?: string;
   /** Drawn inside Rings of `tone`. */
@@ -20,7 +20,7 @@ type EmptyStateProps = {
   illustration?: ReactNode;
   /** Actions below the text. */
   children?: ReactNode;
-};
+}
 
 export function EmptyState({
   title,

@@ -4,11 +4,11 @@ import { IconButton } from "@/design-system/atoms/icon-button";
 import { Text } from "@/design-system/atoms/text";
 import { Sizes, Spacing } from "@/design-system/tokens";
 
-type TabHeaderProps = {
+interface TabHeaderProps {
   title: string;
   subtitle?: ReactNode;
   actions?: ReactNode;
-};
+}
 
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   return (
@@ -24,12 +24,12 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   );
 }
 
-type StackHeaderProps = {
+interface StackHeaderProps {
   title: string;
   backLabel: string;
   onBack: () => void;
   trailing?: ReactNode;
-};
+}
 
 export function StackHeader({
   title,

@@ -2,7 +2,7 @@ import type { ViewProps } from "react-native";
 import { clampValue } from "@/core/math";
 
 /** The props that Stepper and Slider share. */
-export type RangeControlProps = {
+export interface RangeControlProps {
   label: string;
   value: number;
   /** `value` as it is displayed and announced. */
@@ -11,7 +11,7 @@ export type RangeControlProps = {
   max: number;
   step: number;
   onChange: (value: number) => void;
-};
+}
 
 /** Enough for any `step`, while removing floating-point error such as 11.799999999. */
 const FRACTION_DIGITS = 6;

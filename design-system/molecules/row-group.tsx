@@ -18,11 +18,11 @@ export function RowGroup({ children }: { children: ReactNode }) {
   );
 }
 
-type RowGroupItemProps = {
+interface RowGroupItemProps {
   isFirst: boolean;
   isLast: boolean;
   children: ReactNode;
-};
+}
 
 /** One row of a card in a virtualised list, where the rows have no common parent. */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {

@@ -20,7 +20,7 @@ import {
   type Tone,
 } from "@/design-system/tokens";
 
-type RowSummaryProps = {
+interface RowSummaryProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -28,7 +28,7 @@ type RowSummaryProps = {
   tone?: Tone;
   /** A custom node in the position of the icon tile. */
   leading?: ReactNode;
-};
+}
 
 type RowProps = RowSummaryProps & {
   value?: string;

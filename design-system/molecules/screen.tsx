@@ -7,7 +7,7 @@ import {
 import { useSafeAreaPadding } from "@/design-system/hooks/useSafeAreaPadding";
 import { Colors, Spacing } from "@/design-system/tokens";
 
-type ScreenProps = {
+interface ScreenProps {
   /** Pinned above the content. */
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
@@ -19,7 +19,7 @@ type ScreenProps = {
   /** Overrides the content's gutter, gap and bottom padding. */
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
-};
+}
 
 /** Space below the cursor for the rest of the focused field and its error. */
 const FOCUSED_FIELD_MARGIN = 64;

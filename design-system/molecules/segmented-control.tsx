@@ -19,13 +19,13 @@ import {
   type Surface,
 } from "@/design-system/tokens";
 
-export type SegmentOption<Value> = {
+export interface SegmentOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;
-};
+}
 
-type SegmentedControlProps<Value> = {
+interface SegmentedControlProps<Value> {
   /** For screen readers. */
   label: string;
   options: readonly SegmentOption<Value>[];
@@ -35,7 +35,7 @@ type SegmentedControlProps<Value> = {
   disabled?: boolean;
   /** In a horizontal parent, set `width` or `flex` here. */
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function SegmentedControl<Value extends string | number>({
   label,

@@ -71,13 +71,13 @@ export function Stepper({
   );
 }
 
-type StepButtonProps = {
+interface StepButtonProps {
   icon: IconName;
   label: string;
   size: number;
   disabled: boolean;
   onStep: () => void;
-};
+}
 
 function StepButton({ onStep, ...buttonProps }: StepButtonProps) {
   const repeatTimeout = useTimeout(repeatStep);

@@ -10,16 +10,16 @@ import {
 import { StyleSheet, View } from "react-native";
 import { ToastProvider } from "@/design-system/overlay/toast-provider";
 
-type Layer = {
+interface Layer {
   /** False during the exit animation, when the layer is drawn but accepts no input. */
   isActive: boolean;
   children: ReactNode;
-};
+}
 
-type OverlayHost = {
+interface OverlayHost {
   setLayer: (id: string, layer: Layer) => void;
   removeLayer: (id: string) => void;
-};
+}
 
 const OverlayContext = createContext<OverlayHost | null>(null);
 

@@ -17,7 +17,7 @@ import {
   type Tone,
 } from "@/design-system/tokens";
 
-export type SheetProps = {
+export interface SheetProps {
   visible: boolean;
   title: string;
   body?: string;
@@ -26,7 +26,7 @@ export type SheetProps = {
   /** Called on a scrim tap, a drag, Android back and VoiceOver escape. Omit it for a blocking sheet. */
   onClose?: () => void;
   children?: ReactNode;
-};
+}
 
 export function SheetPanel({
   visible,

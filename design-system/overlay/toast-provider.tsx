@@ -11,7 +11,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toast, type ToastOptions } from "@/design-system/overlay/toast";
 import { Spacing } from "@/design-system/tokens";
 
-type ToastApi = { showToast: (options: ToastOptions) => void };
+interface ToastApi {
+  showToast: (options: ToastOptions) => void;
+}
 type ToastEntry = ToastOptions & { id: number };
 
 const MAX_TOAST_COUNT = 2;

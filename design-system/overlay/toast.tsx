@@ -12,14 +12,14 @@ import {
   type Tone,
 } from "@/design-system/tokens";
 
-export type ToastOptions = {
+export interface ToastOptions {
   title: string;
   body?: string;
   icon?: IconName;
   tone?: Tone;
   /** A press always dismisses the toast, with or without this callback. */
   onPress?: () => void;
-};
+}
 
 type ToastProps = ToastOptions & { onDismiss: () => void };
 

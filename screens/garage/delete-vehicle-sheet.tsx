@@ -17,13 +17,13 @@ export function DeleteVehicleSheet({
 }: DeleteVehicleSheetProps) {
   const { t } = useTranslation();
   const { garage } = useServices();
-  const showSaveError = useErrorToast("saveFailed");
+  const awaitSave = useErrorToast("saveFailed");
   const [isPending, setIsPending] = useState(false);
 
   async function deleteVehicle(): Promise<void> {
     if (vehicle === null) return;
     setIsPending(true);
-    await showSaveError(garage.deleteVehicle(vehicle.id));
+    await awaitSave(garage.deleteVehicle(vehicle.id));
     setIsPending(false);
     onClose();
   }

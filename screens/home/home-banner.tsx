@@ -17,7 +17,7 @@ export function HomeBanner() {
   const navigation = useNavigation();
   const { bluetooth, connection, permissions, storage } = useServices();
   const vehicle = useActiveVehicle();
-  const reportSettingsFailure = useErrorToast("settingsFailed");
+  const awaitSettings = useErrorToast("settingsFailed");
   const bannerName = selectHomeBanner({
     isKeyMissing: useIsKeyMissing(vehicle.keyRef),
     bluetoothState: useStore(bluetooth.store, (state) => state.bluetoothState),
@@ -35,7 +35,7 @@ export function HomeBanner() {
       },
       fixBluetooth: {
         label: t("home.banners.settings"),
-        onPress: () => reportSettingsFailure(permissions.fixBluetooth()),
+        onPress: () => awaitSettings(permissions.fixBluetooth()),
       },
       retry: {
         label: t("common.retry"),

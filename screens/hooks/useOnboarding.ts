@@ -11,7 +11,7 @@ import { useErrorToast } from "@/screens/hooks/useErrorToast";
 /** The current step and its transitions. Calls `onFinish` after the last step. */
 export function useOnboarding(onFinish: () => void) {
   const { bluetooth, permissions } = useServices();
-  const showSettingsError = useErrorToast("settingsFailed");
+  const awaitSettings = useErrorToast("settingsFailed");
   const [step, setStep] = useState<OnboardingStep>("welcome");
   const [isPending, setIsPending] = useState(false);
   const [hasRequestedBluetooth, setHasRequestedBluetooth] = useState(false);
@@ -42,7 +42,7 @@ export function useOnboarding(onFinish: () => void) {
   async function requestPermission(permission: PermissionStep): Promise<void> {
     setIsPending(true);
     if (permission === "bluetooth") {
-      await showSettingsError(bluetooth.requestPermission());
+      await awaitSettings(bluetooth.requestPermission());
       setHasRequestedBluetooth(true);
     } else {
       await permissions.requestPermission(permission);

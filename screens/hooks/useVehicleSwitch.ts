@@ -7,13 +7,13 @@ import { useErrorToast } from "@/screens/hooks/useErrorToast";
 export function useVehicleSwitch() {
   const { garage } = useServices();
   const navigation = useNavigation();
-  const showSaveError = useErrorToast("saveFailed");
+  const awaitSave = useErrorToast("saveFailed");
   const [pendingVehicleId, setPendingVehicleId] = useState<string | null>(null);
 
   async function openVehicle(vehicleId: string): Promise<void> {
     if (pendingVehicleId !== null) return;
     setPendingVehicleId(vehicleId);
-    const isSwitched = await showSaveError(garage.switchVehicle(vehicleId));
+    const isSwitched = await awaitSave(garage.switchVehicle(vehicleId));
     setPendingVehicleId(null);
     if (isSwitched && navigation.isFocused())
       navigation.navigate("Tabs", { screen: "Home" });

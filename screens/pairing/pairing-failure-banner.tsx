@@ -11,7 +11,7 @@ import { useErrorToast } from "@/screens/hooks/useErrorToast";
 export function PairingFailureBanner({ reason }: { reason: BannerReason }) {
   const { t } = useTranslation();
   const { bluetooth, permissions } = useServices();
-  const showSettingsError = useErrorToast("settingsFailed");
+  const awaitSettings = useErrorToast("settingsFailed");
   const isBluetoothOn = useStore(
     bluetooth.store,
     ({ bluetoothState }) => bluetoothState === "on",
@@ -26,7 +26,7 @@ export function PairingFailureBanner({ reason }: { reason: BannerReason }) {
       {...banner}
       action={{
         label: t("common.fix"),
-        onPress: () => showSettingsError(permissions.fixBluetooth()),
+        onPress: () => awaitSettings(permissions.fixBluetooth()),
       }}
     />
   );

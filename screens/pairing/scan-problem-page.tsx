@@ -17,13 +17,13 @@ interface ScanProblemPageProps {
 export function ScanProblemPage({ problem, header }: ScanProblemPageProps) {
   const { t } = useTranslation();
   const { permissions, scanner } = useServices();
-  const showSettingsError = useErrorToast("settingsFailed");
+  const awaitSettings = useErrorToast("settingsFailed");
   const { message, action } = getScanProblemView(t, problem);
   useAnnouncement(message.title, message.body);
   const fixes: Record<ScanFix, () => void> = {
     retry: () => scanner.startScan(),
-    bluetooth: () => showSettingsError(permissions.fixBluetooth()),
-    location: () => showSettingsError(permissions.fixLocation()),
+    bluetooth: () => awaitSettings(permissions.fixBluetooth()),
+    location: () => awaitSettings(permissions.fixLocation()),
   };
 
   return (
