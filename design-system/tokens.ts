@@ -165,8 +165,14 @@ export const TextStyles = {
 
 export type TextVariant = keyof typeof TextStyles;
 
-/** Values for `maxFontSizeMultiplier`. `compact` is for large type and fixed-size controls. */
-export const MaxFontScales = { default: 1.8, compact: 1.3 } as const;
+/** Values for `maxFontSizeMultiplier`. */
+export const MaxFontScales = {
+  default: 1.8,
+  /** For large type and fixed-size controls. */
+  compact: 1.3,
+  /** For text inside a graphic, and for display type with fixed line breaks. */
+  none: 1,
+} as const;
 
 export const Spacing = {
   xs: 4,

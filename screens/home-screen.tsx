@@ -10,7 +10,7 @@ import { LinkBadge } from "@/screens/shared/link-badge";
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name } = useActiveVehicle();
+  const { id, name } = useActiveVehicle();
 
   const actions = (
     <>
@@ -28,6 +28,7 @@ export function HomeScreen() {
   );
   return (
     <Screen
+      scroll
       aboveTabBar
       header={
         <TabHeader
@@ -39,7 +40,8 @@ export function HomeScreen() {
     >
       <HomeBanner />
       <ActiveCar />
-      <CommandGrid />
+      {/* The key keeps one car's command result off the next car's cards. */}
+      <CommandGrid key={id} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ComponentProps } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { CardContent } from "@/components/commands/command-card-view";
 import {
   Colors,
@@ -8,6 +8,7 @@ import {
   MaxFontScales,
   Radius,
   ScalePressable,
+  Sizes,
   Spacing,
   Spinner,
   Text,
@@ -29,10 +30,16 @@ interface CommandCardProps extends Omit<CardFaceProps, "hint"> {
 type HoldCommandCardProps = Omit<CardFaceProps, "size"> &
   Pick<
     ComponentProps<typeof HoldPressable>,
-    "onHoldStart" | "onHoldComplete" | "onQuickTap" | "accessibilityHint"
+    | "actionLabel"
+    | "onHoldStart"
+    | "onHoldComplete"
+    | "onQuickTap"
+    | "accessibilityHint"
   >;
 
 const ICON_SIZES = { large: 28, small: 26 };
+/** Below this window width, "Unlocking" does not fit a large card in the `button` variant. */
+const NARROW_WINDOW_WIDTH = 380;
 
 export function CommandCard({
   accessibilityLabel,
@@ -62,7 +69,6 @@ export function HoldCommandCard({
       {...getPressableProps(face)}
       {...holdProps}
       aria-label={content.label}
-      actionLabel={content.label}
     >
       <CardFace {...face} />
     </HoldPressable>
@@ -80,6 +86,8 @@ function getPressableProps({ content, size, disabled }: CardFaceProps) {
 function CardFace({ content, size, disabled, hint }: CardFaceProps) {
   const color = disabled ? "textDisabled" : (content.color ?? "onInverse");
   const iconProps = { size: ICON_SIZES[size], color };
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const largeVariant = isNarrow ? "rowTitle" : "button";
 
   return (
     <>
@@ -102,7 +110,7 @@ function CardFace({ content, size, disabled, hint }: CardFaceProps) {
         )}
       </View>
       <Text
-        variant={size === "large" ? "button" : "captionBold"}
+        variant={size === "large" ? largeVariant : "captionBold"}
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -118,6 +126,7 @@ function CardFace({ content, size, disabled, hint }: CardFaceProps) {
 const styles = StyleSheet.create({
   card: { flex: 1, backgroundColor: Colors.inverse },
   large: {
+    height: Sizes.commandCard,
     justifyContent: "space-between",
     paddingVertical: Spacing.m,
     paddingLeft: Spacing.section,
@@ -125,6 +134,7 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
   },
   small: {
+    height: Sizes.commandCardSmall,
     alignItems: "center",
     justifyContent: "space-evenly",
     padding: Spacing.xs,

@@ -1,12 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type DimensionValue, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { CalloutText } from "@/components/home/car-overview-view";
 import { Colors, MaxFontScales, Text } from "@/design-system";
 
 interface CalloutProps extends CalloutText {
   side: "left" | "right";
-  /** The height of the leader line above the bottom of the parent. */
-  bottom: DimensionValue;
+  position: "front" | "rear";
 }
 
 const LINE_COLORS = {
@@ -15,11 +14,11 @@ const LINE_COLORS = {
 } as const;
 
 /** A labelled value with a line that leads to the car. */
-export function Callout({ label, text, color, side, bottom }: CalloutProps) {
+export function Callout({ label, text, color, side, position }: CalloutProps) {
   const align = side === "right" ? "right" : undefined;
 
   return (
-    <View style={[styles.callout, { bottom }]}>
+    <View style={[styles.callout, styles[position]]}>
       <Text
         variant="label"
         align={align}
@@ -48,6 +47,9 @@ export function Callout({ label, text, color, side, bottom }: CalloutProps) {
 }
 
 const styles = StyleSheet.create({
-  callout: { position: "absolute", left: 0, right: 0 },
+  callout: { justifyContent: "flex-end" },
+  // The heights put the lines beside the bonnet and the rear door.
+  front: { height: "18%", minHeight: 56 },
+  rear: { height: "48%" },
   line: { height: 1, marginTop: 6 },
 });

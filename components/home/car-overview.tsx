@@ -1,6 +1,6 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CarFigure } from "@/components/car/car-figure";
 import { Callout } from "@/components/home/callout";
 import {
@@ -28,9 +28,9 @@ interface CarOverviewProps {
 }
 
 /** Below this height the roof is narrower than the full-size padlock and temperature. */
-const COMPACT_HEIGHT = 340;
-const FRONT_CALLOUT_BOTTOM = "80%";
-const REAR_CALLOUT_BOTTOM = "36%";
+const COMPACT_HEIGHT = 312;
+/** Leaves room for the callouts beside the car on a tall, narrow phone. */
+const MAX_HEIGHT_TO_WIDTH_RATIO = 1.17;
 
 /** The car from above, with its state drawn on and around it. */
 export const CarOverview = memo(function CarOverview({
@@ -42,6 +42,7 @@ export const CarOverview = memo(function CarOverview({
   isVisible,
 }: CarOverviewProps) {
   const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().width * MAX_HEIGHT_TO_WIDTH_RATIO;
   const [isCompact, setIsCompact] = useState(false);
   const { engine, lights, doors, fuel } = getCallouts(
     t,
@@ -52,7 +53,7 @@ export const CarOverview = memo(function CarOverview({
 
   return (
     <View
-      style={styles.overview}
+      style={[styles.overview, { maxHeight }]}
       onLayout={({ nativeEvent }) =>
         setIsCompact(nativeEvent.layout.height < COMPACT_HEIGHT)
       }
@@ -67,6 +68,7 @@ export const CarOverview = memo(function CarOverview({
         isEngineOn={state?.engineOn ?? false}
         isDimmed={!isConnected}
         isVisible={isVisible}
+        style={styles.figure}
         accessibilityLabel={getCarSummary(
           t,
           state,
@@ -85,13 +87,13 @@ export const CarOverview = memo(function CarOverview({
       </CarFigure>
       <View aria-hidden style={styles.callouts}>
         <View style={styles.column}>
-          <Callout {...engine} side="left" bottom={FRONT_CALLOUT_BOTTOM} />
-          <Callout {...doors} side="left" bottom={REAR_CALLOUT_BOTTOM} />
+          <Callout {...engine} side="left" position="front" />
+          <Callout {...doors} side="left" position="rear" />
         </View>
         <View style={styles.carOutline} />
         <View style={styles.column}>
-          <Callout {...lights} side="right" bottom={FRONT_CALLOUT_BOTTOM} />
-          <Callout {...fuel} side="right" bottom={REAR_CALLOUT_BOTTOM} />
+          <Callout {...lights} side="right" position="front" />
+          <Callout {...fuel} side="right" position="rear" />
         </View>
       </View>
     </View>
@@ -99,8 +101,15 @@ export const CarOverview = memo(function CarOverview({
 });
 
 const styles = StyleSheet.create({
-  // The figure has an empty margin above and below the car, which extends under its neighbours.
+  // `minHeight` fits the callouts at their largest text size.
   overview: {
+    flex: 1,
+    minHeight: 180,
+    marginVertical: "auto",
+    marginHorizontal: -Spacing.gutter,
+  },
+  // The figure has an empty margin above and below the car, which overlaps its neighbours.
+  figure: {
     position: "absolute",
     top: "-4%",
     bottom: "-5%",
@@ -115,5 +124,5 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   column: { flex: 1 },
-  carOutline: { height: "100%", aspectRatio: 0.33, maxWidth: "50%" },
+  carOutline: { height: "100%", aspectRatio: 0.36 },
 });

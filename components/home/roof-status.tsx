@@ -1,5 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { Colors, Icon, Radius, Spacing, Text } from "@/design-system";
+import {
+  Colors,
+  Icon,
+  MaxFontScales,
+  Radius,
+  Spacing,
+  Text,
+} from "@/design-system";
 
 interface RoofStatusProps {
   lockState: keyof typeof PADLOCKS;
@@ -31,7 +38,7 @@ export function RoofStatus({
       </View>
       <Text
         variant={isCompact ? "captionBold" : "button"}
-        maxFontSizeMultiplier={1}
+        maxFontSizeMultiplier={MaxFontScales.none}
       >
         {temperature}
       </Text>

@@ -2,7 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { Durations } from "@/design-system";
 import { COMMAND_TIMEOUT_MS } from "@/domain/connection/RequestChannel";
-import { advanceApp } from "@/test/render-app";
+import { addVehicle, createConnectedApp } from "@/test/createConnectedApp";
+import { advanceApp, renderApp } from "@/test/render-app";
 import {
   holdButton,
   pressButton,
@@ -87,6 +88,18 @@ describe("a command card", () => {
 
     expect(screen.getByText("Unlock timed out")).toBeOnTheScreen();
   });
+
+  it("does not show the previous car's result after a switch", async () => {
+    const app = await createConnectedApp();
+    await addVehicle(app, app.secondModule, { name: "Family car" });
+    await renderApp(app);
+    await pressButton(app, "Lock");
+
+    void app.services.garage.switchVehicle(app.vehicleId);
+    await advanceApp(app);
+
+    expect(screen.getByRole("button", { name: "Lock" })).toBeOnTheScreen();
+  });
 });
 
 describe("the Start card", () => {
@@ -112,6 +125,17 @@ describe("the Start card", () => {
     await holdButton(app, "Start");
 
     expect(app.simulatedModule.receivedCommands).toEqual(["start"]);
+  });
+
+  it("names its screen-reader action Stop while it still shows Started", async () => {
+    const app = await renderConnectedApp();
+
+    await holdButton(app, "Start");
+
+    expect(screen.getByRole("button", { name: "Started" })).toHaveProp(
+      "accessibilityActions",
+      [{ name: "longpress", label: "Stop" }],
+    );
   });
 
   it("stops a running engine", async () => {

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { CarOverview } from "@/components/home/car-overview";
 import { selectOverviewState } from "@/components/home/car-overview-view";
-import { Spacing } from "@/design-system";
 import { useActiveVehicle } from "@/screens/hooks/useActiveVehicle";
 import { useIsConnected } from "@/screens/hooks/useIsConnected";
 import { useIsScreenVisible } from "@/screens/hooks/useIsScreenVisible";
@@ -17,27 +15,14 @@ export function ActiveCar() {
   const isVisible = useIsScreenVisible();
 
   return (
-    <View style={styles.container}>
-      <CarOverview
-        key={id}
-        state={state}
-        paint={paint}
-        fuelType={fuelType}
-        unit={unit}
-        isConnected={isConnected}
-        isVisible={isVisible}
-      />
-    </View>
+    <CarOverview
+      key={id}
+      state={state}
+      paint={paint}
+      fuelType={fuelType}
+      unit={unit}
+      isConnected={isConnected}
+      isVisible={isVisible}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // Behind the banner, which the figure's empty margin overlaps.
-  container: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 340,
-    marginHorizontal: -Spacing.gutter,
-    zIndex: -1,
-  },
-});

@@ -32,6 +32,7 @@ export function EngineCommand() {
       key={command}
       content={getCardContent(t, displayedCommand, status)}
       hint={status === "idle" ? t("home.hold.hint") : undefined}
+      actionLabel={t(`home.cards.${command}.idle`)}
       accessibilityHint={t(`home.hold.${command}`)}
       disabled={!isConnected}
       onHoldStart={() => haptics.playHaptic("selection")}

@@ -24,7 +24,7 @@ export const home = {
     settings: "Settings",
     keyMissing: {
       title: "No key on this phone",
-      body: "Its history is still here.",
+      body: "Your car’s history is still here.",
     },
     keyRejected: {
       title: "Your car isn’t answering this key",
