@@ -48,7 +48,12 @@ export function RootNavigator() {
         {hasVehicle ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Climate" component={ClimateScreen} />
+            <Stack.Screen
+              name="Climate"
+              component={ClimateScreen}
+              // From iOS 26 a drag anywhere goes back by default, which competes with the slider.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen
               name="VehicleSettings"

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { STATE_INTERVAL_MS } from "@/dev/module/SecureSession";
 import type { Settings } from "@/domain/settings/Settings";
 import type { FuelType } from "@/domain/vehicles/Vehicle";
 import { createConnectedApp } from "@/test/createConnectedApp";
@@ -111,6 +112,26 @@ describe("Climate with the engine off", () => {
     await holdButton(app, "Hold to start");
 
     expect(app.simulatedModule.receivedCommands).toEqual(["start", "climate"]);
+  });
+
+  it("withdraws the offer when the link drops", async () => {
+    const app = await openClimate();
+    await pressButton(app, "Send");
+
+    act(() => app.link.setInRange(app.simulatedModule.id, false));
+    await advanceApp(app);
+
+    expect(screen.queryByText("Start engine first")).not.toBeOnTheScreen();
+  });
+
+  it("withdraws the offer when the engine is started in the car", async () => {
+    const app = await openClimate();
+    await pressButton(app, "Send");
+
+    app.simulatedModule.updateCar({ engineOn: true });
+    await advanceApp(app, STATE_INTERVAL_MS);
+
+    expect(screen.queryByText("Start engine first")).not.toBeOnTheScreen();
   });
 
   it("does not send the setting if the start is refused", async () => {

@@ -5,6 +5,8 @@ import {
   DEFAULT_CLIMATE_SETTING,
 } from "@/domain/commands/ClimateSetting";
 import { useCommandFeedback } from "@/screens/hooks/useCommandFeedback";
+import { useIsConnected } from "@/screens/hooks/useIsConnected";
+import { useVehicleState } from "@/screens/hooks/useVehicleState";
 
 /** The setting being edited, which starts from the last one that the car acknowledged. */
 export function useClimateForm(vehicleId: string) {
@@ -12,9 +14,13 @@ export function useClimateForm(vehicleId: string) {
   const [setting, setSetting] = useState<ClimateSetting>(
     () => vehicleStates.getVehicleState(vehicleId) ?? DEFAULT_CLIMATE_SETTING,
   );
-  const [isStartOffered, setIsStartOffered] = useState(false);
   const climateFeedback = useCommandFeedback("climate");
   const startFeedback = useCommandFeedback("start");
+  const isConnected = useIsConnected();
+  const isEngineOn = useVehicleState((state) => state?.engineOn);
+
+  const [isStartOffered, setIsStartOffered] = useState(false);
+  if (isStartOffered && (isEngineOn || !isConnected)) setIsStartOffered(false);
 
   function changeSetting(changes: Partial<ClimateSetting>): void {
     haptics.playHaptic("selection");
@@ -26,7 +32,7 @@ export function useClimateForm(vehicleId: string) {
   }
 
   async function submitSetting(): Promise<void> {
-    if (vehicleStates.getLiveState()?.engineOn) await sendSetting();
+    if (isEngineOn) await sendSetting();
     else setIsStartOffered(true);
   }
 

@@ -12,7 +12,7 @@ export const climate = {
     idle: "Send",
     pending: "Sending",
     success: "Sent",
-    error: "Not sent",
+    error: "Failed",
   },
   starting: "Starting",
   holdToStart: "Hold to start",
