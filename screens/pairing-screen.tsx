@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import {
   findBannerReason,
   getCodeError,
@@ -30,6 +31,12 @@ export function PairingScreen({ route }: StackScreenProps<"Pairing">) {
   );
   useResetToHome(status === "paired");
 
+  // A failure appears below the code, which may have been scrolled out of view.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (failure !== null) scrollRef.current?.scrollTo({ y: 0 });
+  }, [failure]);
+
   const isPending = status !== "idle";
   const isLockedOut = lockoutRemainingMs > 0;
   const isCodeIncomplete = Boolean(form.touched.code && form.errors.code);
@@ -45,6 +52,7 @@ export function PairingScreen({ route }: StackScreenProps<"Pairing">) {
   return (
     <Screen
       scroll
+      scrollRef={scrollRef}
       header={<BackHeader title={moduleName} />}
       footer={
         <Button

@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaPadding } from "@/design-system/hooks/useSafeAreaPadding";
@@ -14,6 +15,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Scrolls the content and keeps the focused field visible. */
   scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Omits the bottom inset, which the tab bar already covers. */
   aboveTabBar?: boolean;
   /** Overrides the content's gutter, gap and bottom padding. */
@@ -28,6 +30,7 @@ export function Screen({
   header,
   footer,
   scroll,
+  scrollRef,
   aboveTabBar,
   contentStyle,
   children,
@@ -50,6 +53,7 @@ export function Screen({
       {header && <View style={styles.header}>{header}</View>}
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={visibleFooterHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { LOCKOUT_MS } from "@/domain/pairing/PairingChannel";
 import type { TestApp } from "@/test/launchApp";
 import { enterText, openScan, renderEmptyGarage } from "@/test/pairing-actions";
@@ -136,6 +137,15 @@ describe("Pairing: failures", () => {
     await submitCode(app);
 
     expect(screen.getByText("The ignition is off")).toBeOnTheScreen();
+  });
+
+  it("scrolls to the top, where the failure is shown", async () => {
+    const app = await renderForm();
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await submitCode(app, WRONG_CODE);
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: 0 });
   });
 
   it("keeps the typed values", async () => {

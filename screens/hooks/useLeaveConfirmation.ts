@@ -4,6 +4,7 @@ import {
   usePreventRemove,
 } from "@react-navigation/native";
 import { useRef, useState } from "react";
+import { Keyboard } from "react-native";
 
 /** While `isRequired`, blocks the screen's removal until a `ConfirmSheet` with `sheetProps` is confirmed. */
 export function useLeaveConfirmation(isRequired: boolean) {
@@ -11,6 +12,7 @@ export function useLeaveConfirmation(isRequired: boolean) {
   const [action, setAction] = useState<NavigationAction | null>(null);
   const isBypassedRef = useRef(false);
   usePreventRemove(isRequired, ({ data }) => {
+    Keyboard.dismiss();
     if (isBypassedRef.current) navigation.dispatch(data.action);
     else setAction(data.action);
   });

@@ -1,12 +1,6 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { ConfirmSheet } from "@/design-system";
+import { useLeaveConfirmation } from "@/screens/hooks/useLeaveConfirmation";
 
 /** Asks before the screen is removed while `hasUnsavedInput` is true. */
 export function StopPairingSheet({
@@ -15,27 +9,17 @@ export function StopPairingSheet({
   hasUnsavedInput: boolean;
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  const { sheetProps } = useLeaveConfirmation(hasUnsavedInput);
 
   return (
     <ConfirmSheet
-      visible={blockedAction !== null}
+      {...sheetProps}
       icon="link-variant-off"
       tone="warning"
       title={t("pairing.discard.title")}
       body={t("pairing.discard.body")}
       confirmLabel={t("pairing.discard.confirm")}
       cancelLabel={t("pairing.discard.cancel")}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      onCancel={() => setBlockedAction(null)}
     />
   );
 }
