@@ -1,7 +1,7 @@
 import { Suspense } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
-import { CanvasErrorBoundary } from "@/components/car/canvas-error-boundary";
 import type { CarCanvasProps } from "@/components/car/car-canvas";
 import { LazyCarCanvas } from "@/components/car/lazy-car-canvas";
 import { Durations } from "@/design-system/tokens";
@@ -24,11 +24,11 @@ export function ModelLayer({ isShown, ...canvasProps }: ModelLayerProps) {
         },
       ]}
     >
-      <CanvasErrorBoundary onError={canvasProps.onError}>
+      <ErrorBoundary fallback={null} onError={canvasProps.onError}>
         <Suspense>
           <LazyCarCanvas {...canvasProps} />
         </Suspense>
-      </CanvasErrorBoundary>
+      </ErrorBoundary>
     </Animated.View>
   );
 }
