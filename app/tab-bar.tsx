@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { useStore } from "zustand";
 import { TabButton } from "@/components/navigation/tab-button";
 import { useServices } from "@/composition/ServicesProvider";
@@ -15,6 +15,12 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: "Garage", icon: "garage" },
 ];
 
+// iOS derives no trait from the `tablist` or `tab` role, and Android rejects `tabbar`.
+const ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: "tabbar" },
+  default: { role: "tablist" },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const unreadCount = useStore(
@@ -23,7 +29,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ name, icon }) => (
         <TabButton
           key={name}

@@ -16,7 +16,6 @@ export { SignalBars } from "./atoms/signal-bars";
 export { Spinner } from "./atoms/spinner";
 export { StatusBadge, StatusDot } from "./atoms/status-badge";
 export { StepProgress } from "./atoms/step-progress";
-export { Switch } from "./atoms/switch";
 export { Tag } from "./atoms/tag";
 export { Text } from "./atoms/text";
 export { TextButton } from "./atoms/text-button";

@@ -6,6 +6,7 @@ import { formatVehicleDetails } from "@/components/garage/vehicle-card-view";
 import {
   Colors,
   DISABLED_OPACITY,
+  MaxFontScales,
   Radius,
   ScalePressable,
   Sizes,
@@ -67,7 +68,9 @@ export function VehicleCard({
           {vehicle.name}
         </Text>
         <View style={styles.summary}>
-          <Text variant="caption">{formatVehicleDetails(t, vehicle)}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MaxFontScales.compact}>
+            {formatVehicleDetails(t, vehicle)}
+          </Text>
           {isPending ? <Spinner /> : status}
         </View>
       </ScalePressable>

@@ -56,7 +56,11 @@ export function TabButton({
       </Text>
       {unreadCount > 0 && (
         <View style={styles.badge}>
-          <Text variant="tabBold" color="onInverse" maxFontSizeMultiplier={1}>
+          <Text
+            variant="tabBold"
+            color="onInverse"
+            maxFontSizeMultiplier={MaxFontScales.none}
+          >
             {badgeText}
           </Text>
         </View>

@@ -4,6 +4,7 @@ import {
   Button,
   Icon,
   type IconName,
+  MaxFontScales,
   Rings,
   Screen,
   Sizes,
@@ -68,7 +69,11 @@ export function PermissionPage({
           />
           {step === "bluetooth" ? (
             <View style={styles.requirement}>
-              <Text variant="caption" align="center">
+              <Text
+                variant="caption"
+                align="center"
+                maxFontSizeMultiplier={MaxFontScales.compact}
+              >
                 {t("onboarding.bluetoothRequired")}
               </Text>
             </View>
@@ -89,7 +94,11 @@ export function PermissionPage({
         </Rings>
       </View>
       <View style={[styles.texts, isBlocked && styles.hidden]}>
-        <Text role="heading" variant="display">
+        <Text
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MaxFontScales.none}
+        >
           {title}
         </Text>
         <Text>{body}</Text>
@@ -100,7 +109,7 @@ export function PermissionPage({
 
 const styles = StyleSheet.create({
   illustration: {
-    height: 220,
+    height: 170,
     flexGrow: 1,
     justifyContent: "center",
     paddingVertical: Spacing.s,

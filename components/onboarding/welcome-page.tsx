@@ -6,6 +6,7 @@ import {
   Glow,
   IconTile,
   Logo,
+  MaxFontScales,
   Screen,
   Sizes,
   Spacing,
@@ -40,7 +41,11 @@ export function WelcomePage({ onStart }: { onStart: () => void }) {
           style={[StyleSheet.absoluteFill, styles.car]}
         />
       </View>
-      <Text role="heading" variant="hero">
+      <Text
+        role="heading"
+        variant="hero"
+        maxFontSizeMultiplier={MaxFontScales.none}
+      >
         {t("onboarding.welcome.title")}
       </Text>
       <View style={styles.features}>

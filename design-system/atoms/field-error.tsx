@@ -25,6 +25,6 @@ export function FieldError({ message, detail }: FieldErrorProps) {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: "row", gap: 6 },
+  error: { flexDirection: "row", alignItems: "center", gap: 6 },
   texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

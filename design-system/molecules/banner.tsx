@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/design-system/atoms/icon";
 import { Text } from "@/design-system/atoms/text";
 import { TextButton } from "@/design-system/atoms/text-button";
+import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
 import {
   type IconName,
   Radius,
@@ -20,6 +21,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, body, action }: BannerProps) {
   const { color, tint, border } = Tones[tone];
+  useAnnouncement(title, body);
 
   return (
     <View

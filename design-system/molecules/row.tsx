@@ -10,7 +10,7 @@ import { IconTile } from "@/design-system/atoms/icon-tile";
 import {
   SwitchIndicator,
   type SwitchState,
-} from "@/design-system/atoms/switch";
+} from "@/design-system/atoms/switch-indicator";
 import { Text } from "@/design-system/atoms/text";
 import {
   Colors,

@@ -55,7 +55,9 @@ export function Stepper({
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit={isLarge}
-          maxFontSizeMultiplier={MaxFontScales.compact}
+          maxFontSizeMultiplier={
+            isLarge ? MaxFontScales.none : MaxFontScales.compact
+          }
         >
           {range.valueText}
         </Text>

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import * as cardView from "@/components/commands/command-card-view";
 import * as overviewView from "@/components/home/car-overview-view";
-import { HOUR_MS, SECOND_MS } from "@/core/durations";
+import { HOUR_MS } from "@/core/durations";
+import { STATE_INTERVAL_MS } from "@/dev/module/SecureSession";
 import { advanceApp } from "@/test/render-app";
 import { pressButton, renderConnectedApp } from "@/test/screen-actions";
-
-const STATE_FRAME_MS = 2 * SECOND_MS;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -66,6 +66,17 @@ describe("Home", () => {
     ]);
   });
 
+  it("announces its banner to a screen reader", async () => {
+    const app = await renderConnectedApp();
+
+    act(() => app.link.setBluetoothState("off"));
+    await advanceApp(app);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Bluetooth is off. Turn it on to reach your car.",
+    );
+  });
+
   it("offers to pair again after the module is reset", async () => {
     const app = await renderConnectedApp();
 
@@ -82,7 +93,7 @@ describe("Home", () => {
     const renderCar = jest.spyOn(overviewView, "getCarSummary");
 
     app.simulatedModule.updateCar({ locked: true });
-    await advanceApp(app, STATE_FRAME_MS);
+    await advanceApp(app, STATE_INTERVAL_MS);
 
     expect(renderCar).toHaveBeenCalledTimes(1);
   });
@@ -91,7 +102,7 @@ describe("Home", () => {
     const app = await renderConnectedApp();
     const renderCar = jest.spyOn(overviewView, "getCarSummary");
 
-    await advanceApp(app, STATE_FRAME_MS);
+    await advanceApp(app, STATE_INTERVAL_MS);
 
     expect(renderCar).not.toHaveBeenCalled();
   });
@@ -100,7 +111,7 @@ describe("Home", () => {
     const app = await renderConnectedApp();
     const renderCard = jest.spyOn(cardView, "getCardContent");
 
-    await advanceApp(app, STATE_FRAME_MS);
+    await advanceApp(app, STATE_INTERVAL_MS);
 
     expect(renderCard).not.toHaveBeenCalled();
   });

@@ -5,7 +5,7 @@ import {
   getFailureBanner,
 } from "@/components/pairing/pairing-form-view";
 import { useServices } from "@/composition/ServicesProvider";
-import { Banner, useAnnouncement } from "@/design-system";
+import { Banner } from "@/design-system";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
 
 export function PairingFailureBanner({ reason }: { reason: BannerReason }) {
@@ -17,7 +17,6 @@ export function PairingFailureBanner({ reason }: { reason: BannerReason }) {
     ({ bluetoothState }) => bluetoothState === "on",
   );
   const banner = getFailureBanner(t, reason);
-  useAnnouncement(banner.title, banner.body);
 
   if (reason !== "bluetoothUnavailable") return <Banner {...banner} />;
   if (isBluetoothOn) return null;

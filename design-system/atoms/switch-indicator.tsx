@@ -3,13 +3,11 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
-import { ScalePressable } from "@/design-system/atoms/scale-pressable";
 import {
   Colors,
   DISABLED_OPACITY,
   Durations,
   Radius,
-  Sizes,
 } from "@/design-system/tokens";
 
 export interface SwitchState {
@@ -17,34 +15,13 @@ export interface SwitchState {
   disabled?: boolean;
 }
 
-type SwitchProps = SwitchState & {
-  /** For screen readers. */
-  label: string;
-  onChange: (value: boolean) => void;
-};
-
 const TRACK_WIDTH = 51;
 const TRACK_PADDING = 2;
 const THUMB_SIZE = 27;
 const MAX_THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 const TIMING = { duration: Durations.transitionMs };
 
-export function Switch({ label, value, disabled, onChange }: SwitchProps) {
-  return (
-    <ScalePressable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.touchTarget}
-    >
-      <SwitchIndicator value={value} disabled={disabled} />
-    </ScalePressable>
-  );
-}
-
-/** The track and thumb without touch handling. */
+/** The track and thumb. The enclosing row handles touches and carries the role. */
 export function SwitchIndicator({ value, disabled }: SwitchState) {
   const trackColor = value ? Colors.switchOn : Colors.track;
   const trackStyle = useAnimatedStyle(() => ({
@@ -66,11 +43,6 @@ export function SwitchIndicator({ value, disabled }: SwitchState) {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {
-    width: TRACK_WIDTH,
-    height: Sizes.touchTarget,
-    justifyContent: "center",
-  },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,
