@@ -96,11 +96,11 @@ export class ProximityService {
   }
 
   private handleConnection(restoredLinkLostAt: number | null): void {
-    if (restoredLinkLostAt === null) return;
-    const disconnectedMs =
-      this.dependencies.clock.getWallTimeMs() - restoredLinkLostAt;
-    if (disconnectedMs >= CONNECT_GRACE_MS + FAR_DELAY_MS)
-      this.advanceMachine("restoredWhileFar");
+    const now = this.dependencies.clock.getWallTimeMs();
+    const wasFar =
+      restoredLinkLostAt !== null &&
+      now - restoredLinkLostAt >= CONNECT_GRACE_MS + FAR_DELAY_MS;
+    this.advanceMachine(wasFar ? "restoredWhileFar" : undefined);
   }
 
   private handleCommand({ command, source }: Command): void {
@@ -167,11 +167,14 @@ export class ProximityService {
       this.events.emit("autoLockBlocked", vehicleId, action.blocker);
       return;
     }
-    const { commands, connection } = this.dependencies;
+    const { commands, connection, vehicles } = this.dependencies;
+    const isRelock = !this.state.isFar;
     const { status } = await commands.sendCommand(action.type, "proximity");
-    // After a link drop the module locks the car itself, so that is not a failure.
-    const hasFailed = status !== "ok" && connection.getSession() !== null;
-    if (action.type === "lock" && hasFailed)
+    if (action.type !== "lock" || status === "ok") return;
+    // A link drop is no failure: the module locks the car itself, or the lock is sent again.
+    if (connection.getSession() !== null)
       this.events.emit("autoLockFailed", vehicleId);
+    else if (isRelock && vehicles.getActiveVehicle()?.id === vehicleId)
+      this.advanceMachine("relockInterrupted");
   }
 }

@@ -11,6 +11,7 @@ export type ExclusionStatus = "inside" | "outside" | "unknown";
 export interface ProximityState {
   /** Until then, being disconnected does not count towards being far. */
   graceEndMs: number;
+  previousSignal: SignalLevel;
   /** When the phone becomes far, unless the signal recovers first. */
   farDeadlineMs: number | null;
   isFar: boolean;
@@ -21,6 +22,7 @@ export interface ProximityState {
 
 export const INITIAL_PROXIMITY_STATE: ProximityState = {
   graceEndMs: Number.NEGATIVE_INFINITY,
+  previousSignal: "unknown",
   farDeadlineMs: null,
   isFar: false,
   isUnlockArmed: false,
@@ -49,7 +51,9 @@ export type ProximityEvent =
   | "manualUnlock"
   /** Reported by the module, whatever the cause. This includes the fob. */
   | "carLocked"
-  | "carUnlocked";
+  | "carUnlocked"
+  /** The link dropped during a re-lock. A reconnection would also cancel the module's own lock. */
+  | "relockInterrupted";
 
 export type ProximityAction =
   | { type: "lock" | "unlock" }

@@ -29,7 +29,12 @@ export function applyProximityEvent(
     case "manualUnlock":
       return { ...startCooldownIfFar(state, nowMs), relockDeadlineMs: null };
     case "carUnlocked":
-      return startCooldownIfFar(state, nowMs);
+      // An owner who arrives and uses the fob no longer needs the armed unlock.
+      return state.isFar
+        ? startCooldown(state, nowMs)
+        : { ...state, isUnlockArmed: false };
+    case "relockInterrupted":
+      return { ...state, relockDeadlineMs: nowMs };
     case "carLocked":
       return { ...state, relockDeadlineMs: null };
   }
@@ -42,7 +47,7 @@ export function advanceProximity(
 ): { state: ProximityState; action: ProximityAction | null } {
   // The deadline comes first: with timers suspended, a reconnect can be the first event after it.
   let state = expireFarDeadline(previous, input);
-  state = trackSignal(state, input);
+  state = { ...trackSignal(state, input), previousSignal: input.signal };
   state = cancelRelock(state, input);
   state = disarmUnlock(state, input);
   const action = selectAction(state, input);
@@ -60,8 +65,16 @@ export function getNextDeadlineMs(
   return deadlinesMs.length === 0 ? null : Math.min(...deadlinesMs);
 }
 
-function expireFarDeadline(state: ProximityState, { nowMs }: ProximityInput) {
-  if (!hasPassed(state.farDeadlineMs, nowMs)) return state;
+function expireFarDeadline(
+  state: ProximityState,
+  { nowMs, signal }: ProximityInput,
+) {
+  // Connected time without a measurement counts only if the phone then proves to be away.
+  const wasAway =
+    state.previousSignal !== "unknown" ||
+    signal === "weak" ||
+    signal === "disconnected";
+  if (!wasAway || !hasPassed(state.farDeadlineMs, nowMs)) return state;
   return { ...state, isFar: true, farDeadlineMs: null, isUnlockArmed: true };
 }
 

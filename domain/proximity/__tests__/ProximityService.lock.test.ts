@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { MINUTE_MS, SECOND_MS } from "@/core/durations";
 import { RELOCK_DELAY_MS } from "@/domain/proximity/proximityStateMachine";
+import { listAlerts } from "@/test/alertActions";
 import { createConnectedApp } from "@/test/createConnectedApp";
 import {
   ARRIVAL_MS,
@@ -9,14 +10,10 @@ import {
   RSSI,
   simulateReturnToCar,
 } from "@/test/createProximityApp";
-import { SETTLE_MS, type TestApp } from "@/test/launchApp";
+import { SETTLE_MS } from "@/test/launchApp";
 
 const LOCK_TIMEOUT_MS = 12 * SECOND_MS;
 const PROXIMITY_LOCK = { command: "lock", source: "proximity", status: "ok" };
-
-async function listAlerts({ services }: TestApp) {
-  return (await services.alertHistory.listAlerts()).items;
-}
 
 describe("locking on a weak signal", () => {
   it("locks within 12 s at −90 dBm", async () => {
