@@ -27,8 +27,8 @@ export const home = {
       body: "Your car’s history is still here.",
     },
     keyRejected: {
-      title: "Your car isn’t answering this key",
-      body: "Its module may have been reset.",
+      title: "No answer to this key",
+      body: "The module may have been reset.",
     },
     keyUnreadable: {
       title: "Couldn’t read your key",
