@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
@@ -8,9 +8,11 @@ import { Text } from "@/design-system/atoms/text";
 import { useAnnouncement } from "@/design-system/hooks/useAnnouncement";
 import { useHardwareBack } from "@/design-system/hooks/useHardwareBack";
 import { useSafeAreaPadding } from "@/design-system/hooks/useSafeAreaPadding";
+import { useTimeout } from "@/design-system/hooks/useTimeout";
 import { useSheetMotion } from "@/design-system/overlay/useSheetMotion";
 import {
   Colors,
+  Durations,
   type IconName,
   Radius,
   Spacing,
@@ -45,6 +47,10 @@ export function SheetPanel({
     return true;
   }, visible);
   useAnnouncement(title);
+
+  const [isEntering, setIsEntering] = useState(true);
+  const entryTimeout = useTimeout(() => setIsEntering(false));
+  useEffect(() => entryTimeout.start(Durations.sheetMs), [entryTimeout]);
 
   // `height` is a translation: it is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
@@ -91,6 +97,14 @@ export function SheetPanel({
         </ScrollView>
         <Animated.View style={bottomSpacerStyle} />
       </Animated.View>
+      {/* Absorbs the second tap of a double tap, which could press a button as it slides past. */}
+      {isEntering && (
+        <View
+          testID="sheet-touch-blocker"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -68,6 +68,20 @@ describe("Sheet", () => {
     expect(screen.getByText("Screen content")).toBeOnTheScreen();
   });
 
+  it("blocks touches while it slides in", () => {
+    render(<ScreenWithSheet />);
+
+    expect(screen.getByTestId("sheet-touch-blocker")).toBeOnTheScreen();
+  });
+
+  it("accepts touches once it has slid in", () => {
+    render(<ScreenWithSheet />);
+
+    act(() => jest.advanceTimersByTime(Durations.sheetMs));
+
+    expect(screen.queryByTestId("sheet-touch-blocker")).toBeNull();
+  });
+
   it("retains its content while it slides out", () => {
     render(<ScreenWithSheet />);
 
