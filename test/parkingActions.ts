@@ -9,8 +9,6 @@ import {
 } from "@/test/createConnectedApp";
 import type { TestApp } from "@/test/launchApp";
 
-export { dropLink, restoreLink } from "@/test/keyActions";
-
 /** Where the simulated phone starts. */
 export const CAR_POSITION = INITIAL_PHONE_STATE.position;
 

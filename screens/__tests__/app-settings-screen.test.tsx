@@ -7,7 +7,7 @@ import type { TestApp } from "@/test/launchApp";
 import { renderEmptyGarage } from "@/test/pairing-actions";
 import { pressButton, pressControl } from "@/test/screen-actions";
 import { openAppSettings, restartRenderedApp } from "@/test/settings-actions";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 /** Resolves with the notifications that a 50 °C interior causes in the background. */
 async function overheatInBackground(app: TestApp) {

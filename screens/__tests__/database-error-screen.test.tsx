@@ -4,7 +4,7 @@ import { createConnectedApp } from "@/test/createConnectedApp";
 import { restartApp } from "@/test/launchApp";
 import { renderApp } from "@/test/render-app";
 import { pressButton } from "@/test/screen-actions";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 async function renderWithFailingDisk() {
   const previousApp = await createConnectedApp();

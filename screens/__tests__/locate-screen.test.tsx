@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 import { MINUTE_MS } from "@/core/durations";
 import { createConnectedApp } from "@/test/createConnectedApp";
+import { dropLink } from "@/test/keyActions";
 import { openLocate, updatePhone } from "@/test/open-locate";
 import {
   createParkedApp,
-  dropLink,
   getPositionFromCar,
   movePhone,
   parkCar,

@@ -5,7 +5,7 @@ import { createTestEnvironment } from "@/test/createTestEnvironment";
 import { launchApp, type TestApp } from "@/test/launchApp";
 import { advanceApp, renderApp } from "@/test/render-app";
 import { pressButton } from "@/test/screen-actions";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 const LOCATION_TITLE = "Remember where you parked";
 

@@ -10,7 +10,7 @@ import {
   openVehicleSettings,
   restartRenderedApp,
 } from "@/test/settings-actions";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 async function saveBatteryLimit(app: ConnectedApp, limit: string) {
   await pressButton(app, "Low battery");

@@ -8,7 +8,7 @@ import {
   openVehicleSettings,
   restartRenderedApp,
 } from "@/test/settings-actions";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 const UNUSUAL_NAMES = [
   "O'Brien's 🚗",

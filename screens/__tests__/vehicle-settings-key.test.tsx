@@ -10,7 +10,7 @@ import { enterText } from "@/test/pairing-actions";
 import { advanceApp } from "@/test/render-app";
 import { pressButton } from "@/test/screen-actions";
 import { openVehicleSettings } from "@/test/settings-actions";
-import { throwStorageError } from "@/test/throwStorageError";
+import { throwStorageError } from "@/test/storageFaults";
 
 /** Long enough to discover a module, or to complete the key exchange. */
 const PAIRING_STEP_MS = 3000;

@@ -1,1 +1,0 @@
-export { throwStorageError } from "@/test/storageFaults";
