@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { BluetoothMonitor } from "@/domain/connection/BluetoothMonitor";
+import { findLocationProblem } from "@/domain/permissions/findLocationProblem";
 import type { AppLifecycle } from "@/domain/ports/AppLifecycle";
 import type { CrashReporter } from "@/domain/ports/CrashReporter";
 import type {
@@ -87,14 +88,15 @@ export class PermissionService {
     else await this.requestPermission(kind);
   }
 
-  /** For a "Fix" button shown while location is refused or switched off. */
+  /** For a "Fix" button shown while location is refused, approximate or switched off. */
   async fixLocation(): Promise<void> {
     // Android's quick settings change the location switch without a foreground event.
     await this.refreshPermissions();
-    if (this.getStatus("location") !== "granted")
-      await this.fixPermission("location");
-    else if (!isLocationAvailable(this.store.getState()))
-      await this.dependencies.systemSettings.openSettings("location");
+    const { systemSettings } = this.dependencies;
+    const problem = findLocationProblem(this.store.getState().location);
+    if (problem === "serviceOff") await systemSettings.openSettings("location");
+    if (problem === "refused") await this.fixPermission("location");
+    if (problem === "approximate") await systemSettings.openSettings("app");
   }
 
   /** For a "Fix" button shown while Bluetooth is off or unauthorised. */

@@ -1,7 +1,7 @@
 import {
   findLocationProblem,
   type LocationProblem,
-} from "@/domain/parking/findLocationProblem";
+} from "@/domain/permissions/findLocationProblem";
 import type { PermissionState } from "@/domain/permissions/PermissionService";
 import type { LocationAccess } from "@/domain/ports/LocationProvider";
 import type { BluetoothState } from "@/domain/ports/ModuleLink";

@@ -68,7 +68,7 @@ export function openTab(
 
 function waitForFirstScreen(page: Page): Promise<void> {
   return getApp(page)
-    .getByText(/\w/)
+    .getByRole("heading")
     .first()
     .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }

@@ -3,7 +3,7 @@ import { useServices } from "@/composition/ServicesProvider";
 import {
   findLocationProblem,
   type LocationProblem,
-} from "@/domain/parking/findLocationProblem";
+} from "@/domain/permissions/findLocationProblem";
 
 export function useLocationProblem(): LocationProblem | null {
   return useStore(useServices().permissions.store, ({ location }) =>

@@ -8,6 +8,7 @@ import {
 import { useServices } from "@/composition/ServicesProvider";
 import { Button, EmptyState, Screen, useAnnouncement } from "@/design-system";
 import { useErrorToast } from "@/screens/hooks/useErrorToast";
+import { useFixLocation } from "@/screens/hooks/useFixLocation";
 
 interface ScanProblemPageProps {
   problem: ScanProblem;
@@ -17,13 +18,14 @@ interface ScanProblemPageProps {
 export function ScanProblemPage({ problem, header }: ScanProblemPageProps) {
   const { t } = useTranslation();
   const { permissions, scanner } = useServices();
+  const fixLocation = useFixLocation();
   const awaitSettings = useErrorToast("settingsFailed");
   const { message, action } = getScanProblemView(t, problem);
   useAnnouncement(message.title, message.body);
   const fixes: Record<ScanFix, () => void> = {
     retry: () => scanner.startScan(),
     bluetooth: () => awaitSettings(permissions.fixBluetooth()),
-    location: () => awaitSettings(permissions.fixLocation()),
+    location: fixLocation,
   };
 
   return (
