@@ -51,8 +51,8 @@ export function createServices(adapters: Adapters, t: TFunction) {
   return {
     ...services,
     startup: new StartupService({
+      ...adapters,
       ...services,
-      crashReporter: adapters.crashReporter,
       database,
       startServices,
     }),

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 import type { PermissionService } from "@/domain/permissions/PermissionService";
+import type { AppLifecycle } from "@/domain/ports/AppLifecycle";
 import type { CrashReporter } from "@/domain/ports/CrashReporter";
 import type { DatabaseLifecycle } from "@/domain/ports/Repositories";
 import type { SettingsService } from "@/domain/settings/SettingsService";
@@ -10,6 +11,7 @@ type StartupStatus = "loading" | "ready" | "failed";
 interface Dependencies {
   crashReporter: CrashReporter;
   database: DatabaseLifecycle;
+  lifecycle: AppLifecycle;
   permissions: PermissionService;
   settings: SettingsService;
   /** Loads the services' data and starts them. Rejects if the vehicles cannot be read. */
@@ -23,7 +25,13 @@ export class StartupService {
   }));
   private readonly mutex = new Mutex();
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    // A background launch can fail for a reason that has passed by the time the app is opened.
+    dependencies.lifecycle.onForegroundChange((isForeground) => {
+      if (isForeground && this.store.getState().status === "failed")
+        void this.startApp();
+    });
+  }
 
   /** Never rejects: the outcome is in `store`. After a failure it can be called again. */
   startApp(): Promise<void> {

@@ -40,6 +40,18 @@ describe.each<[string, InjectFault]>([
     expect(status).toBe("failed");
   });
 
+  it("is repeated when the app returns to the foreground", async () => {
+    const { clock, intactBytes, phone, services, sqlDriver } =
+      await launchWithFault();
+    phone.store.setState({ isForeground: false });
+    sqlDriver.importBytes(intactBytes);
+
+    phone.store.setState({ isForeground: true });
+    await clock.advanceTime(SETTLE_MS);
+
+    expect(services.startup.store.getState().status).toBe("ready");
+  });
+
   it("deletes nothing", async () => {
     const { faultyBytes, keyStore, sqlDriver } = await launchWithFault();
 
