@@ -83,9 +83,16 @@ export class PermissionService {
 
   /** For a "Fix" button: prompts where the OS still allows it, and opens the settings otherwise. */
   async fixPermission(kind: PermissionKind): Promise<void> {
-    if (this.getStatus(kind) === "blocked")
-      await this.dependencies.systemSettings.openSettings("app");
-    else await this.requestPermission(kind);
+    const { lifecycle, systemSettings } = this.dependencies;
+    // A prompt takes the app out of the foreground. iOS can also refuse "Always" without showing one.
+    let wasPromptShown = false;
+    const unsubscribe = lifecycle.onForegroundChange(() => {
+      wasPromptShown = true;
+    });
+    if (this.getStatus(kind) !== "blocked") await this.requestPermission(kind);
+    unsubscribe();
+    if (this.getStatus(kind) === "blocked" && !wasPromptShown)
+      await systemSettings.openSettings("app");
   }
 
   /** For a "Fix" button shown while location is refused, approximate or switched off. */

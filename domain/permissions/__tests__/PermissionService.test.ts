@@ -108,6 +108,32 @@ describe("fixPermission", () => {
     expect(permissions.store.getState().notifications).toBe("granted");
   });
 
+  it("opens the app's settings if the OS refuses without a prompt", async () => {
+    const { permissions, phone, getOpenedPages } = await launchWithPermissions({
+      location: "granted",
+      backgroundLocation: "denied",
+    });
+    phone.setPromptAnswer("backgroundLocation", "refuse");
+
+    await permissions.fixPermission("backgroundLocation");
+
+    expect(getOpenedPages()).toEqual(["app"]);
+  });
+
+  it("opens no settings after the owner refuses a prompt", async () => {
+    const { permissions, phone, getOpenedPages } = await launchWithPermissions({
+      notifications: "denied",
+    });
+    phone.setPromptAnswer("notifications", "refuse");
+
+    const fix = permissions.fixPermission("notifications");
+    phone.store.setState({ isForeground: false });
+    phone.store.setState({ isForeground: true });
+    await fix;
+
+    expect(getOpenedPages()).toEqual([]);
+  });
+
   it("opens the app's settings for a blocked permission", async () => {
     const { permissions, getOpenedPages } = await launchWithPermissions({
       notifications: "blocked",
