@@ -7,6 +7,8 @@ export type IconName = keyof typeof ICON_GLYPHS;
 
 export const Colors = {
   background: "#101214",
+  /** For gradients: `transparent` is black, which would darken their middle. */
+  backgroundClear: "#10121400",
   card: "#1A1E21",
   raised: "#252A2F",
   track: "#3A4045",

@@ -21,7 +21,6 @@ interface LocateLayoutProps {
 const MIN_VIEWPORT_HEIGHT = 96;
 
 // The map fades at both ends, so that its labels do not clutter the header and the cards.
-const CLEAR_BACKGROUND = `${Colors.background}00`;
 const TRANSLUCENT_BACKGROUND = `${Colors.background}B3`;
 
 export function LocateLayout({
@@ -45,11 +44,11 @@ export function LocateLayout({
         {renderMap({ topInset, bottomInset })}
       </View>
       <LinearGradient
-        colors={[TRANSLUCENT_BACKGROUND, CLEAR_BACKGROUND]}
+        colors={[TRANSLUCENT_BACKGROUND, Colors.backgroundClear]}
         style={[styles.fade, { top: 0, height: topInset + Spacing.xxl }]}
       />
       <LinearGradient
-        colors={[CLEAR_BACKGROUND, Colors.background]}
+        colors={[Colors.backgroundClear, Colors.background]}
         locations={[0, 0.25]}
         style={[styles.fade, { bottom: 0, height: bottomInset }]}
       />

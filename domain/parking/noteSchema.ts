@@ -1,4 +1,5 @@
 import { object, string } from "yup";
+import { countCodePoints } from "@/core/countCodePoints";
 
 /** In code points, after trimming. */
 export const MAX_NOTE_LENGTH = 80;
@@ -10,6 +11,6 @@ export const noteSchema = object({
     .test(
       "length",
       `note exceeds MAX_NOTE_LENGTH (${MAX_NOTE_LENGTH})`,
-      (note) => [...note].length <= MAX_NOTE_LENGTH,
+      (note) => countCodePoints(note) <= MAX_NOTE_LENGTH,
     ),
 });

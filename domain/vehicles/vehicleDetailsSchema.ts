@@ -1,4 +1,5 @@
 import { object, string } from "yup";
+import { countCodePoints } from "@/core/countCodePoints";
 import {
   FUEL_TYPES,
   type FuelType,
@@ -19,10 +20,6 @@ export interface VehicleDetailsInput {
   name: string;
   fuelType: FuelType;
   plate: string;
-}
-
-function countCodePoints(text = ""): number {
-  return [...text].length;
 }
 
 export const vehicleDetailsSchema = object({
