@@ -41,15 +41,13 @@ test("8. Proximity lock: a signal of -90 for 10 s locks the car within 12 s", as
   await expect(simulator.getLogRows("lock, proximity, ok")).toHaveCount(1);
 });
 
-test("a departure and a return lock and unlock the car", async ({
-  app,
-  page,
-  simulator,
-}) => {
-  await test.step("Walk away locks it", async () => {
+test.describe("after Walk away", () => {
+  test.beforeEach(async ({ page, simulator }) => {
     await simulator.pressButton("Walk away");
     await page.clock.runFor(DEPARTURE_MS);
+  });
 
+  test("the car locks itself", async ({ app, page, simulator }) => {
     await expect(simulator.selectedModule).toContainText("Locked");
     await expect(app.getByText("Out of range", { exact: true })).toBeVisible();
     await expect(getCar(page)).toHaveAccessibleName(
@@ -57,7 +55,9 @@ test("a departure and a return lock and unlock the car", async ({
     );
   });
 
-  await test.step("Walk up unlocks it", async () => {
+  test("Walk up unlocks the car", async ({ page, simulator }) => {
+    await expect(simulator.selectedModule).toContainText("Locked");
+
     await simulator.pressButton("Walk up");
 
     await expect(getCar(page)).toHaveAccessibleName(/Doors: Unlocked/);
