@@ -14,10 +14,10 @@ export function useChartGesture(onPositionChange: (x: number | null) => void) {
 
   return useMemo(() => {
     const reportPosition = ({ x }: { x: number }) => {
-      resetTimeout.cancel();
+      resetTimeout.cancelTimer();
       onPositionChange(x);
     };
-    const scheduleReset = () => resetTimeout.start(Durations.resultMs);
+    const scheduleReset = () => resetTimeout.startTimer(Durations.resultMs);
     const trackPan = (pan: PanGesture) =>
       pan
         .runOnJS(true)

@@ -62,7 +62,7 @@ export function HoldPressable({
   });
 
   const resetHold = useCallback(() => {
-    holdTimeout.cancel();
+    holdTimeout.cancelTimer();
     progress.set(withTiming(0, { duration: Durations.transitionMs }));
   }, [holdTimeout, progress]);
 
@@ -75,7 +75,7 @@ export function HoldPressable({
     if (disabled) return;
     isCompleteRef.current = false;
     progress.set(withTiming(1, FILL_TIMING));
-    holdTimeout.start(Durations.holdMs);
+    holdTimeout.startTimer(Durations.holdMs);
     onHoldStart?.();
   }
 

@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useMemo, useRef } from "react";
 
 interface Timeout {
-  start: (delayMs: number) => void;
-  cancel: () => void;
+  startTimer: (delayMs: number) => void;
+  cancelTimer: () => void;
 }
 
 /** A restartable timeout that calls the latest `onTimeout` and is cancelled on unmount. */
@@ -16,16 +16,16 @@ export function useTimeout(onTimeout: () => void): Timeout {
 
   const timeout = useMemo<Timeout>(
     () => ({
-      start: (delayMs) => {
+      startTimer: (delayMs) => {
         clearTimeout(timerRef.current);
         timerRef.current = setTimeout(() => callbackRef.current(), delayMs);
       },
-      cancel: () => clearTimeout(timerRef.current),
+      cancelTimer: () => clearTimeout(timerRef.current),
     }),
     [],
   );
 
-  useEffect(() => timeout.cancel, [timeout]);
+  useEffect(() => timeout.cancelTimer, [timeout]);
 
   return timeout;
 }

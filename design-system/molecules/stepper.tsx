@@ -87,7 +87,7 @@ function StepButton({ onStep, ...buttonProps }: StepButtonProps) {
   function repeatStep() {
     if (buttonProps.disabled) return;
     onStep();
-    repeatTimeout.start(REPEAT_INTERVAL_MS);
+    repeatTimeout.startTimer(REPEAT_INTERVAL_MS);
   }
 
   return (
@@ -96,7 +96,7 @@ function StepButton({ onStep, ...buttonProps }: StepButtonProps) {
       surface="card"
       onPress={onStep}
       onLongPress={repeatStep}
-      onPressOut={repeatTimeout.cancel}
+      onPressOut={repeatTimeout.cancelTimer}
     />
   );
 }

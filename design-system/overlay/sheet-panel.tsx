@@ -50,7 +50,7 @@ export function SheetPanel({
 
   const [isEntering, setIsEntering] = useState(true);
   const entryTimeout = useTimeout(() => setIsEntering(false));
-  useEffect(() => entryTimeout.start(Durations.sheetMs), [entryTimeout]);
+  useEffect(() => entryTimeout.startTimer(Durations.sheetMs), [entryTimeout]);
 
   // `height` is a translation: it is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();

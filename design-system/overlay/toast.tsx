@@ -35,7 +35,10 @@ export function Toast({
   onDismiss,
 }: ToastProps) {
   const dismissTimeout = useTimeout(onDismiss);
-  useEffect(() => dismissTimeout.start(Durations.toastMs), [dismissTimeout]);
+  useEffect(
+    () => dismissTimeout.startTimer(Durations.toastMs),
+    [dismissTimeout],
+  );
   useAnnouncement(title, body);
 
   return (

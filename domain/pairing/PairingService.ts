@@ -104,7 +104,9 @@ export class PairingService {
     const connection = await this.connectWithTimeout(moduleId, signal);
     try {
       const channel = new PairingChannel(connection, this.dependencies.clock);
-      onAbort(signal, () => channel.failChannel({ reason: "cancelled" }));
+      addAbortListener(signal, () =>
+        channel.failChannel({ reason: "cancelled" }),
+      );
       return await negotiateFrameKey(channel, this.dependencies.crypto, code);
     } finally {
       connection.closeConnection();
@@ -120,7 +122,7 @@ export class PairingService {
       PAIRING_CONNECT_TIMEOUT_MS,
       () => attempt.abort(),
     );
-    onAbort(signal, () => attempt.abort());
+    addAbortListener(signal, () => attempt.abort());
     return this.connectWithRetry(moduleId, attempt.signal).finally(
       cancelTimeout,
     );
@@ -155,7 +157,7 @@ export class PairingService {
   }
 }
 
-function onAbort(signal: AbortSignal, listener: () => void): void {
+function addAbortListener(signal: AbortSignal, listener: () => void): void {
   if (signal.aborted) listener();
   else signal.addEventListener("abort", listener);
 }

@@ -36,7 +36,7 @@ export function useThresholdForm({ id, unlockRssi, lockRssi }: Vehicle) {
     form.resetForm({ values: savedValues }),
   );
   const flushChanges = useEffectEvent(() => {
-    saveTimeout.cancel();
+    saveTimeout.cancelTimer();
     void form.submitForm();
   });
   useEffect(() => {
@@ -53,7 +53,7 @@ export function useThresholdForm({ id, unlockRssi, lockRssi }: Vehicle) {
       onChange: (rssi: number) => {
         setLastChangedName(name);
         void form.setFieldValue(name, rssi);
-        saveTimeout.start(SAVE_DELAY_MS);
+        saveTimeout.startTimer(SAVE_DELAY_MS);
       },
     };
   }
